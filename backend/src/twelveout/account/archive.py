@@ -1,0 +1,52 @@
+"""The contents of a data export."""
+
+import csv
+import io
+import json
+from typing import Any
+from zipfile import ZIP_DEFLATED, ZipFile
+
+from sqlalchemy.orm import Session
+
+from twelveout.account.models import Account
+from twelveout.sync.record_types import RECORD_TYPES
+from twelveout.sync.records import Forecast, Record, Run
+from twelveout.sync.store import list_records
+
+CSV_FILES: dict[str, type[Record]] = {"runs.csv": Run, "forecasts.csv": Forecast}
+FORMULA_PREFIXES = ("=", "+", "-", "@")
+
+
+def build_archive(session: Session, account: Account) -> bytes:
+    """Return a zip with everything as JSON, and the runs and forecasts as CSV."""
+    records_by_name = {
+        record_type.name: [
+            record.model_dump(mode="json", by_alias=True)
+            for record in list_records(session, account.id, schema)
+        ]
+        for schema, record_type in RECORD_TYPES.items()
+    }
+    account_fields = {"id": str(account.id), "provider": account.provider, "email": account.email}
+
+    buffer = io.BytesIO()
+    with ZipFile(buffer, "w", ZIP_DEFLATED) as archive:
+        data = {"account": account_fields, "records": records_by_name}
+        archive.writestr("data.json", json.dumps(data, indent=2))
+        for file_name, schema in CSV_FILES.items():
+            rows = records_by_name[RECORD_TYPES[schema].name]
+            archive.writestr(file_name, _format_csv(schema, rows))
+    return buffer.getvalue()
+
+
+def _format_csv(schema: type[Record], rows: list[dict[str, Any]]) -> str:
+    output = io.StringIO()
+    # Quoted, so that a spreadsheet that splits on semicolons keeps each text in one cell.
+    writer = csv.writer(output, quoting=csv.QUOTE_NONNUMERIC)
+    writer.writerow(field.alias for field in schema.model_fields.values())
+    writer.writerows(map(_escape_formula, row.values()) for row in rows)
+    return output.getvalue()
+
+
+def _escape_formula(value: object) -> object:
+    is_formula = isinstance(value, str) and value.lstrip().startswith(FORMULA_PREFIXES)
+    return f"'{value}" if is_formula else value

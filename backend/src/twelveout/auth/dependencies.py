@@ -1,0 +1,30 @@
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from twelveout.account.models import Account
+from twelveout.auth.sessions import SessionClaims, decode_session_token, get_session_account
+from twelveout.dependencies import CurrentRuntime, DatabaseSession
+from twelveout.errors import AccountDeletedError, UnauthorizedError
+
+SESSION_ERRORS = (UnauthorizedError, AccountDeletedError)
+
+
+async def get_session_claims(
+    runtime: CurrentRuntime,
+    bearer: Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))],
+) -> SessionClaims:
+    if bearer is None:
+        raise UnauthorizedError("The Authorization header has no Bearer token.")
+    return decode_session_token(runtime.settings, bearer.credentials)
+
+
+CurrentClaims = Annotated[SessionClaims, Depends(get_session_claims)]
+
+
+def get_current_account(claims: CurrentClaims, session: DatabaseSession) -> Account:
+    return get_session_account(session, claims)
+
+
+CurrentAccount = Annotated[Account, Depends(get_current_account)]

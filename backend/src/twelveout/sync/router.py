@@ -1,0 +1,27 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from twelveout.auth.dependencies import SESSION_ERRORS, CurrentAccount
+from twelveout.dependencies import CurrentRuntime, DatabaseSession
+from twelveout.errors import CursorInvalidError, RecordLimitExceededError, describe_errors
+from twelveout.sync.pull import read_changes
+from twelveout.sync.push import apply_changes
+from twelveout.sync.schemas import PullResponse, PushRequest, PushResponse
+
+router = APIRouter(prefix="/sync", tags=["sync"])
+
+
+@router.get("", responses=describe_errors(*SESSION_ERRORS, CursorInvalidError))
+def pull_changes(
+    account: CurrentAccount, session: DatabaseSession, since: Annotated[int, Query(ge=0)] = 0
+) -> PullResponse:
+    return read_changes(session, account, since)
+
+
+@router.post("", responses=describe_errors(*SESSION_ERRORS, RecordLimitExceededError))
+def push_changes(
+    body: PushRequest, account: CurrentAccount, runtime: CurrentRuntime, session: DatabaseSession
+) -> PushResponse:
+    max_record_count = runtime.settings.max_records_per_account
+    return PushResponse(results=apply_changes(session, account.id, body.changes, max_record_count))
