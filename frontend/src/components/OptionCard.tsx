@@ -1,0 +1,80 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, sizes, spacing, type TextVariant } from '../theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+interface OptionCardProps {
+  title: string;
+  isSelected: boolean;
+  onPress: () => void;
+  titleVariant?: TextVariant;
+  description?: string;
+  /** Before the title. */
+  leading?: ReactNode;
+  /** Beside the title. */
+  badge?: ReactNode;
+  /** Before the radio mark. */
+  trailing?: ReactNode;
+  /** Darkens the card, for use on a sheet. */
+  isOnSurface?: boolean;
+}
+
+export function OptionCard({
+  title,
+  isSelected,
+  onPress,
+  titleVariant = 'row',
+  description,
+  leading,
+  badge,
+  trailing,
+  isOnSurface = false,
+}: OptionCardProps): ReactElement {
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      hasHaptic
+      onPress={onPress}
+      style={[styles.card, isOnSurface && styles.darkCard, isSelected && styles.selected]}
+    >
+      {leading}
+      <View style={styles.textColumn}>
+        <View style={styles.titleRow}>
+          <AppText variant={titleVariant} style={styles.title}>
+            {title}
+          </AppText>
+          {badge}
+        </View>
+        {description !== undefined && <AppText variant="secondary">{description}</AppText>}
+      </View>
+      {trailing}
+      <Icon
+        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+        color={isSelected ? 'link' : 'textSecondary'}
+        size={sizes.iconLarge}
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    borderWidth: 2,
+    borderColor: colors.transparent,
+    backgroundColor: colors.surface,
+  },
+  darkCard: { backgroundColor: colors.background },
+  selected: { borderColor: colors.primary, backgroundColor: colors.surfaceSelected },
+  textColumn: { flex: 1 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,23 @@
+import { StyleSheet } from 'react-native';
+
+import { colors } from './colors';
+
+/** A hexadecimal alpha suffix: 12%. */
+const TINT_ALPHA = '1f';
+
+export const toneBackgrounds = StyleSheet.create({
+  info: { backgroundColor: colors.link + TINT_ALPHA },
+  gain: { backgroundColor: colors.gain + TINT_ALPHA },
+  warning: { backgroundColor: colors.warning + TINT_ALPHA },
+  error: { backgroundColor: colors.error + TINT_ALPHA },
+  neutral: { backgroundColor: colors.textSecondary + TINT_ALPHA },
+});
+
+export const textColors = StyleSheet.create({
+  text: { color: colors.text },
+  textSecondary: { color: colors.textSecondary },
+  link: { color: colors.link },
+  gain: { color: colors.gain },
+  error: { color: colors.error },
+  warning: { color: colors.warning },
+});
