@@ -44,8 +44,7 @@ def define_api() -> FastAPI:
         max_body_size=MAX_BODY_BYTES,
         generate_unique_id_function=lambda route: route.name,
         separate_input_output_schemas=False,
-        docs_url=None,
-        redoc_url=None,
+        docs=None,
     )
     app.add_middleware(AccessLogMiddleware)
     add_error_handlers(app)

@@ -87,10 +87,13 @@ class ServiceUnavailableError(ApiError):
     code = "service_unavailable"
 
 
+COMMON_ERRORS: tuple[type[ApiError], ...] = (InvalidRequestError, ServiceUnavailableError)
+
+
 def describe_errors(*error_types: type[ApiError]) -> dict[int | str, dict[str, Any]]:
-    """Return a route's OpenAPI `responses`: error_types plus those that any route can raise."""
+    """Return a route's OpenAPI `responses`: error_types plus COMMON_ERRORS."""
     codes_by_status: dict[int, list[str]] = {}
-    for error_type in (*error_types, InvalidRequestError, ServiceUnavailableError):
+    for error_type in error_types + COMMON_ERRORS:
         codes_by_status.setdefault(error_type.status_code, []).append(error_type.code)
     return {
         status_code: {"model": ErrorResponse, "description": " or ".join(codes)}

@@ -1,5 +1,6 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
+from typing import Any
 
 import structlog
 from celery import Celery
@@ -18,7 +19,7 @@ from twelveout.storage import FileStorage
 logger = structlog.get_logger()
 
 RUN_JOB_TASK = "run_job"
-REDIS_TIMEOUTS = {"socket_timeout": 0.5, "socket_connect_timeout": 0.5}
+REDIS_TIMEOUTS: dict[str, Any] = {"socket_timeout": 0.5, "socket_connect_timeout": 0.5}
 
 
 class Runtime:

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import Row, delete, select, update
 from sqlalchemy.orm import Session
 
 from twelveout.account.archive import build_archive
@@ -48,11 +48,11 @@ def create_download_url(runtime: Runtime, export: Export) -> str:
 
 def delete_expired_exports(runtime: Runtime) -> None:
     with runtime.begin_transaction() as session:
-        expired = session.scalars(select(Export).where(Export.expires_at < get_current_time()))
-        for export in (expired_exports := expired.all()):
+        is_expired = Export.expires_at < get_current_time()
+        for export in session.scalars(select(Export).where(is_expired)):
             runtime.storage.delete_files(_get_file_key(export))
         # Last, so that no row is locked while the store is slow.
-        session.execute(delete(Export).where(Export.id.in_(item.id for item in expired_exports)))
+        session.execute(delete(Export).where(is_expired))
 
 
 def get_file_prefix(account_id: UUID) -> str:
@@ -63,9 +63,9 @@ def _get_file_key(export: Export) -> str:
     return f"{get_file_prefix(export.account_id)}{export.id}/twelve-out-export.zip"
 
 
-def _find_export(session: Session, export_id: str) -> tuple[Export, Account] | None:
-    row = session.execute(select(Export, Account).join(Account).where(Export.id == export_id))
-    return next(((export, account) for export, account in row), None)
+def _find_export(session: Session, export_id: str) -> Row[Export, Account] | None:
+    statement = select(Export, Account).join(Account).where(Export.id == export_id)
+    return session.execute(statement).one_or_none()
 
 
 def _set_status(session: Session, export_id: str, status: ExportStatus) -> None:

@@ -5,6 +5,7 @@ import re
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
+from authlib.oauth2.claims import ClaimsOption
 from authlib.oidc.core import CodeIDToken
 from joserfc import jwt
 from joserfc.errors import JoseError
@@ -84,7 +85,7 @@ def _get_provider_config(runtime: Runtime, provider: Provider) -> _ProviderConfi
 def _decode_claims(config: _ProviderConfig, identity_token: str, nonce_hash: str) -> _Claims:
     signing_key = config.jwks_client.get_signing_key_from_jwt(identity_token)
     token = jwt.decode(identity_token, RSAKey.import_key(signing_key.key), algorithms=["RS256"])
-    options = {
+    options: dict[str, ClaimsOption] = {
         "iss": {"essential": True, "values": config.issuers},
         "aud": {"essential": True, "values": config.audiences},
     }
