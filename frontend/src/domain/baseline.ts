@@ -1,0 +1,89 @@
+import { compareStrings } from './compare';
+import { addLocalDays } from './dates';
+import type { DistinctRun } from './deduplication';
+import { predictRaceTime } from './forecast';
+import type { Baseline, LocalDate, Performance } from './records';
+import { isPerformanceInLimits } from './runLimits';
+
+export const RECENT_RUN_DAYS = 90;
+export const MIN_BASELINE_DISTANCE_M = 3000;
+const RACE_PREFERENCE_FACTOR = 1.01;
+const RANKING_DISTANCE_M = 10000;
+
+export interface BaselineSelection {
+  run: DistinctRun;
+  chosenBy: Baseline['chosenBy'];
+  isOld: boolean;
+  isShort: boolean;
+}
+
+/** The formula ranks runs in the same order at every goal distance, so one distance ranks all. */
+export function computeRankingTime(run: Performance): number {
+  return predictRaceTime(run, RANKING_DISTANCE_M);
+}
+
+/** The first day that still counts as recent. */
+export function getRecentStartDate(today: LocalDate): LocalDate {
+  return addLocalDays(today, -RECENT_RUN_DAYS);
+}
+
+export function canBeBaseline(run: DistinctRun): boolean {
+  return !run.isExcluded && isPerformanceInLimits(run);
+}
+
+/** The runs that the automatic choice considers first. */
+export function filterPreferredRuns(runs: DistinctRun[], today: LocalDate): DistinctRun[] {
+  const recentStartDate = getRecentStartDate(today);
+  return runs.filter(
+    (run) =>
+      run.localDate >= recentStartDate &&
+      run.distanceM >= MIN_BASELINE_DISTANCE_M &&
+      canBeBaseline(run),
+  );
+}
+
+/** Returns the fastest run, or the fastest race within 1% of it. The newer run wins a tie. */
+export function findBestRun(runs: DistinctRun[]): DistinctRun | undefined {
+  const rankedRuns = runs
+    .map((run) => ({ run, timeS: computeRankingTime(run) }))
+    .sort(
+      (left, right) =>
+        left.timeS - right.timeS ||
+        compareStrings(right.run.startedAt, left.run.startedAt) ||
+        compareStrings(left.run.id, right.run.id),
+    );
+  const [fastest] = rankedRuns;
+  if (!fastest) return undefined;
+  const raceLimitS = RACE_PREFERENCE_FACTOR * fastest.timeS;
+  const closeRace = rankedRuns.find(({ run, timeS }) => run.kind === 'race' && timeS <= raceLimitS);
+  return (closeRace ?? fastest).run;
+}
+
+export function findAutomaticBaseline(
+  runs: DistinctRun[],
+  today: LocalDate,
+): DistinctRun | undefined {
+  return findBestRun(filterPreferredRuns(runs, today)) ?? findBestRun(runs.filter(canBeBaseline));
+}
+
+/** Finds the run that has `runId` among its copies, if it can be a baseline. */
+export function findUsableRun(runs: DistinctRun[], runId: string): DistinctRun | undefined {
+  return runs.find((run) => run.copyIds.includes(runId) && canBeBaseline(run));
+}
+
+/** The runner's `choice` stands while its run exists and is not excluded. */
+export function chooseBaseline(
+  runs: DistinctRun[],
+  choice: Baseline | null,
+  today: LocalDate,
+): BaselineSelection | null {
+  const chosenRun = choice?.runId ? findUsableRun(runs, choice.runId) : undefined;
+  const run = chosenRun ?? findAutomaticBaseline(runs, today);
+  if (!run) return null;
+  return {
+    run,
+    chosenBy: chosenRun ? 'user' : 'auto',
+    isOld: run.localDate < getRecentStartDate(today),
+    isShort: run.distanceM < MIN_BASELINE_DISTANCE_M,
+  };
+}
