@@ -1,0 +1,3 @@
+export interface Sharing {
+  shareText(text: string): Promise<void>;
+}

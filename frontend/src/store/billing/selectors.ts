@@ -1,0 +1,33 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import type { StoreEntitlement } from '../../adapters/billing/types';
+import type { PlanKey, Timestamp } from '../../domain/records';
+import { selectDeviceState, selectNow, selectSnapshot } from '../data/selectors';
+import type { RootState } from '../types';
+
+export type Subscription =
+  | { status: 'free' }
+  | { status: 'lapsed' }
+  | { status: 'active'; plan: PlanKey; expiresAt: Timestamp };
+
+/** This device's purchase, while the server has not yet answered its receipt. */
+export const selectUnsubmittedEntitlement = (state: RootState): StoreEntitlement | null => {
+  const { storeEntitlement } = state.billing;
+  const { submittedReceipt } = selectDeviceState(state);
+  return storeEntitlement?.receipt === submittedReceipt?.receipt ? null : storeEntitlement;
+};
+
+export const selectSubscription = createSelector(
+  [selectSnapshot, selectUnsubmittedEntitlement, selectNow],
+  ({ entitlement }, unsubmittedEntitlement, now): Subscription => {
+    for (const candidate of [unsubmittedEntitlement, entitlement?.pro ? entitlement : null]) {
+      if (candidate?.plan && candidate.expiresAt && candidate.expiresAt > now) {
+        return { status: 'active', plan: candidate.plan, expiresAt: candidate.expiresAt };
+      }
+    }
+    return { status: (entitlement ?? unsubmittedEntitlement) ? 'lapsed' : 'free' };
+  },
+);
+
+export const selectIsPro = (state: RootState): boolean =>
+  selectSubscription(state).status === 'active';

@@ -1,0 +1,15 @@
+import { combineSlices } from '@reduxjs/toolkit';
+
+import { accountSlice } from './account/slice';
+import { billingSlice } from './billing/slice';
+import { dataSlice } from './data/slice';
+import { notificationsSlice } from './notifications/slice';
+import { toastSlice } from './toast/slice';
+
+export const rootReducer = combineSlices(
+  accountSlice,
+  billingSlice,
+  dataSlice,
+  notificationsSlice,
+  toastSlice,
+);
