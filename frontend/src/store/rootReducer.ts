@@ -4,6 +4,7 @@ import { accountSlice } from './account/slice';
 import { billingSlice } from './billing/slice';
 import { dataSlice } from './data/slice';
 import { notificationsSlice } from './notifications/slice';
+import { onboardingSlice } from './onboarding/slice';
 import { toastSlice } from './toast/slice';
 
 export const rootReducer = combineSlices(
@@ -11,5 +12,6 @@ export const rootReducer = combineSlices(
   billingSlice,
   dataSlice,
   notificationsSlice,
+  onboardingSlice,
   toastSlice,
 );

@@ -10,6 +10,7 @@ import type {
 } from '../../domain/records';
 import type { RunEntry } from '../../domain/runForm';
 import { commitEdit } from '../data/transactions';
+import { revealFinished, revealRequested } from '../onboarding/slice';
 import { createManualRun } from '../runs/thunks';
 import type { AppThunk } from '../types';
 
@@ -26,8 +27,10 @@ function createUserChange(user: Omit<User, 'timezone' | 'updatedAt'>, now: Times
   return { type: 'user', record: { ...user, timezone: timeZone, updatedAt: now } };
 }
 
-export function completeOnboarding(answers: OnboardingAnswers): AppThunk<Promise<boolean>> {
-  const { run, ...settings } = answers;
+function saveOnboardingAnswers({
+  run,
+  ...settings
+}: OnboardingAnswers): AppThunk<Promise<boolean>> {
   return commitEdit(({ now, createId }) => {
     const planStartDate = computePlanStartDate(toLocalDate(now));
     const changes = [
@@ -36,6 +39,16 @@ export function completeOnboarding(answers: OnboardingAnswers): AppThunk<Promise
     if (run) changes.push({ type: 'run', record: createManualRun(run, createId(), now) });
     return { changes, trigger: 'onboarding' };
   });
+}
+
+export function completeOnboarding(answers: OnboardingAnswers): AppThunk<Promise<boolean>> {
+  return async (dispatch) => {
+    // Requested first, because the stored user alone would open Home.
+    dispatch(revealRequested());
+    const isSaved = await dispatch(saveOnboardingAnswers(answers));
+    if (!isSaved) dispatch(revealFinished());
+    return isSaved;
+  };
 }
 
 export function updateUser(
