@@ -11,8 +11,8 @@ const VIEW_LAYERS = ['components', 'theme', 'domain'];
 /** What each directory of frontend/src may import, besides itself. */
 const ALLOWED_IMPORTS = {
   navigation: ['screens', 'hooks', 'store', 'adapters/datePicker/types.ts', ...VIEW_LAYERS],
-  screens: ['navigation/types.ts', 'hooks', 'store', 'adapters', ...VIEW_LAYERS],
-  hooks: ['navigation/types.ts', 'store', 'adapters', 'theme', 'domain'],
+  screens: ['hooks', 'store', 'adapters', ...VIEW_LAYERS],
+  hooks: ['store', 'adapters', 'theme', 'domain'],
   store: ['sync', ...LOWER_LAYERS],
   sync: LOWER_LAYERS,
   database: ['adapters', 'domain'],
