@@ -10,6 +10,7 @@ const untranspiledPackages = [
   '@react-native',
   '@react-navigation',
   'standard-navigation',
+  '@notifee',
   'expo',
   '@expo',
   '@reduxjs',

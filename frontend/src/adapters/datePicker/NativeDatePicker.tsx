@@ -1,0 +1,56 @@
+import DateTimePicker, {
+  type DateTimePickerChangeEvent,
+} from '@react-native-community/datetimepicker';
+import { useState, type ReactElement } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+
+import { BottomSheet } from '../../components/BottomSheet';
+import { Button } from '../../components/Button';
+import { parseLocalDate, toLocalDate } from '../../domain/dates';
+import { colors } from '../../theme';
+import type { DatePickerProps } from './types';
+
+interface CalendarProps {
+  value: Date;
+  minimumDate: Date;
+  maximumDate: Date;
+  onValueChange: (event: DateTimePickerChangeEvent, date: Date) => void;
+}
+
+function convertToCalendarProps(props: DatePickerProps): CalendarProps {
+  return {
+    value: parseLocalDate(props.value),
+    minimumDate: parseLocalDate(props.minimumDate),
+    maximumDate: parseLocalDate(props.maximumDate),
+    onValueChange: (_event, date) => props.onSelect(toLocalDate(date)),
+  };
+}
+
+function AndroidDateDialog(props: DatePickerProps): ReactElement {
+  return <DateTimePicker {...convertToCalendarProps(props)} onDismiss={props.onDismiss} />;
+}
+
+/** The iOS calendar also reports a change of month or year, so a button confirms the day. */
+function IosDateSheet(props: DatePickerProps): ReactElement {
+  const [localDate, setLocalDate] = useState(props.value);
+  return (
+    <BottomSheet
+      isVisible
+      title="Date of the run"
+      onClose={props.onDismiss}
+      footer={<Button label="Done" onPress={() => props.onSelect(localDate)} />}
+    >
+      <DateTimePicker
+        {...convertToCalendarProps({ ...props, value: localDate, onSelect: setLocalDate })}
+        display="inline"
+        themeVariant="dark"
+        accentColor={colors.link}
+        style={styles.calendar}
+      />
+    </BottomSheet>
+  );
+}
+
+export const NativeDatePicker = Platform.OS === 'android' ? AndroidDateDialog : IosDateSheet;
+
+const styles = StyleSheet.create({ calendar: { alignSelf: 'center' } });
