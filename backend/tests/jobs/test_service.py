@@ -1,0 +1,87 @@
+import pytest
+
+from tests.support.inspection import dump_tables
+from tests.support.jobs import list_jobs, retry_jobs, run_due_jobs
+from twelveout.account.models import AccountTombstone
+from twelveout.jobs.service import JobType, enqueue_job, run_job
+
+
+@pytest.fixture
+def enqueue(runtime):
+    """Return a function that enqueues a job and returns (job_types, job_id)."""
+
+    def enqueue_function(run, **options):
+        job_type = JobType("test_job", run, **options)
+        with runtime.begin_transaction() as session:
+            enqueue_job(session, job_type, {"value": 7})
+        return {job_type.name: job_type}, list_jobs(runtime)[0].id
+
+    return enqueue_function
+
+
+def raise_error(_runtime, _session, value):
+    raise ConnectionError(value)
+
+
+def test_duplicate_task_runs_the_job_once(runtime, enqueue):
+    values = []
+    job_types, job_id = enqueue(lambda _runtime, _session, value: values.append(value))
+
+    run_job(runtime, job_types, job_id)
+    run_job(runtime, job_types, job_id)
+
+    assert values == [7]
+
+
+def test_running_job_is_skipped_by_another_worker(runtime, enqueue):
+    values = []
+
+    def run_again(_runtime, _session, value):
+        values.append(value)
+        run_job(runtime, job_types, job_id)
+
+    job_types, job_id = enqueue(run_again)
+    run_job(runtime, job_types, job_id)
+
+    assert values == [7]
+
+
+def test_failed_job_waits_for_its_backoff(runtime, enqueue):
+    job_types, job_id = enqueue(raise_error)
+
+    run_job(runtime, job_types, job_id)
+    run_job(runtime, job_types, job_id)
+
+    assert [job.attempt_count for job in list_jobs(runtime)] == [1]
+
+
+def test_writes_of_a_failed_attempt_are_rolled_back(runtime, enqueue):
+    def write_then_fail(_runtime, session, value):
+        session.add(AccountTombstone(id=job_id))
+        session.flush()
+        raise ConnectionError(value)
+
+    job_types, job_id = enqueue(write_then_fail)
+    run_due_jobs(runtime, job_types)
+
+    assert list(dump_tables(runtime)) == ["jobs"]
+
+
+def test_job_is_dropped_after_its_last_attempt(runtime, enqueue):
+    job_types, _ = enqueue(raise_error, max_attempts=2)
+
+    run_due_jobs(runtime, job_types)
+    retry_jobs(runtime, job_types)
+
+    assert list_jobs(runtime) == []
+
+
+def test_job_of_a_terminated_worker_stays_due(runtime, enqueue):
+    def terminate(_runtime, _session, value):
+        raise SystemExit(value)
+
+    job_types, job_id = enqueue(terminate)
+    with pytest.raises(SystemExit):
+        run_job(runtime, job_types, job_id)
+
+    assert [job.attempt_count for job in list_jobs(runtime)] == [0]

@@ -1,0 +1,47 @@
+import pytest
+import schemathesis
+from hypothesis import HealthCheck, settings
+from schemathesis.checks import not_a_server_error
+from schemathesis.specs.openapi.checks import response_schema_conformance
+
+from dev.app import create_dev_app
+from dev.openapi import OPENAPI_PATH, render_openapi
+from tests.support.device import sign_in
+from tests.support.network import serve_app
+
+schema = schemathesis.openapi.from_path(OPENAPI_PATH)
+
+
+def test_committed_document_is_current():
+    assert OPENAPI_PATH.read_text() == render_openapi(), "Run `npm run generate:api`."
+
+
+def test_validation_error_does_not_echo_the_request(client):
+    response = client.post("/auth/google", json={"identityToken": "secret-token"})
+
+    assert response.json() == {"code": "invalid_request", "message": "body.nonce: Field required"}
+
+
+@pytest.fixture
+def server_url(runtime):
+    with serve_app(create_dev_app(runtime)) as url:
+        yield url
+
+
+@schema.parametrize()
+@settings(
+    max_examples=20,
+    derandomize=True,
+    database=None,
+    deadline=None,
+    suppress_health_check=list(HealthCheck),
+)
+def test_generated_request_gets_a_documented_response(case, client, server_url):
+    # A new session each time, since some operations revoke it.
+    device = sign_in(client, "runner")
+    case.call_and_validate(
+        base_url=server_url,
+        headers={"Authorization": f"Bearer {device.session_token}"},
+        allow_redirects=False,
+        checks=[not_a_server_error, response_schema_conformance],
+    )
