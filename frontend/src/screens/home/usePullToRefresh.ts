@@ -1,0 +1,37 @@
+import { useState } from 'react';
+
+import { formatCount } from '../../domain/format';
+import { useAppDispatch } from '../../hooks/storeHooks';
+import { refreshHealth, type HealthImportOutcome } from '../../store/health/thunks';
+import { syncNow } from '../../store/sync/thunks';
+import { toastShown, type ToastMessage } from '../../store/toast/slice';
+
+interface PullToRefresh {
+  isRefreshing: boolean;
+  refreshData: () => Promise<void>;
+}
+
+function describeImport(outcome: HealthImportOutcome): ToastMessage | null {
+  if (outcome.status === 'dropped') return null;
+  if (outcome.status !== 'imported') {
+    return { tone: 'error', text: "Couldn't read Health. Check its connection in Settings." };
+  }
+  if (outcome.newRunCount === 0) return null;
+  return { tone: 'success', text: `${formatCount(outcome.newRunCount, 'new run')} from Health.` };
+}
+
+export function usePullToRefresh(): PullToRefresh {
+  const dispatch = useAppDispatch();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshData(): Promise<void> {
+    setIsRefreshing(true);
+    const outcome = await dispatch(refreshHealth());
+    const message = outcome && describeImport(outcome);
+    if (message) dispatch(toastShown(message));
+    await dispatch(syncNow());
+    setIsRefreshing(false);
+  }
+
+  return { isRefreshing, refreshData };
+}

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { IconBadge } from '../../components/IconBadge';
+import { Stat, StatRow } from '../../components/Stat';
+import { TimeText } from '../../components/TimeText';
+import { formatDurationDifference } from '../../domain/format';
+import { computePlanResult, type PlanResult } from '../../domain/planResult';
+import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { selectUser } from '../../store/data/selectors';
+import {
+  selectForecast,
+  selectPlanStatus,
+  selectReferenceForecast,
+} from '../../store/forecast/selectors';
+import { startNewPlan } from '../../store/settings/thunks';
+import { spacing } from '../../theme';
+
+function describeResult({ outcome, marginS }: PlanResult): string {
+  const margin = formatDurationDifference(marginS);
+  if (outcome === 'unmeasured') return 'Add a race or a hard run to see how far you came.';
+  if (outcome === 'missed') return `You finished ${margin} short of your forecast.`;
+  return marginS === 0 ? 'You matched your forecast.' : `You beat your forecast by ${margin}.`;
+}
+
+/** The result against the reference forecast. Null until week 12 has ended. */
+export function PlanResultCard(): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const status = useAppSelector(selectPlanStatus);
+  const user = useAppSelector(selectUser);
+  const forecast = useAppSelector(selectForecast);
+  const reference = useAppSelector(selectReferenceForecast);
+  if (status?.phase !== 'finished' || !user || !forecast || !reference) return null;
+
+  const result = computePlanResult(forecast, reference, user.planStartDate);
+  const isReached = result.outcome === 'reached';
+  return (
+    <Card style={styles.card}>
+      <View style={styles.summary}>
+        <IconBadge icon={isReached ? 'trophy' : 'flag'} tone={isReached ? 'gain' : 'info'} />
+        <View style={styles.textColumn}>
+          <AppText variant="row">Your 12 weeks are done</AppText>
+          <AppText variant="secondary">{describeResult(result)}</AppText>
+        </View>
+      </View>
+      <StatRow>
+        <Stat label="Start">
+          <TimeText variant="numberSmall" seconds={reference.todayS} />
+        </Stat>
+        <Stat label="Forecast">
+          <TimeText variant="numberSmall" seconds={reference.week12S} />
+        </Stat>
+        <Stat label="Now">
+          <TimeText
+            variant="numberSmall"
+            seconds={forecast.todayS}
+            color={isReached ? 'gain' : 'text'}
+          />
+        </Stat>
+      </StatRow>
+      <Button label="Start a new 12 weeks" onPress={() => dispatch(startNewPlan())} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  textColumn: { flex: 1 },
+});
