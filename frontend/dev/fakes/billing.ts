@@ -15,6 +15,8 @@ export interface FakeBilling extends Billing {
   /** Adds one billing period, as the store does at a renewal. */
   renewSubscription(): void;
   expireSubscription(): void;
+  /** Returns to a store account that has never purchased. */
+  deleteSubscription(): void;
 }
 
 interface Subscription {
@@ -92,5 +94,6 @@ export function createFakeBilling(
         addDays(max([expiresAt, getCurrentTime()]), PERIOD_DAYS[plan]),
       ),
     expireSubscription: () => updateExpiry(() => subSeconds(getCurrentTime(), 1)),
+    deleteSubscription: () => state.update({ subscription: null }),
   };
 }

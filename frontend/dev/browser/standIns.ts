@@ -1,0 +1,25 @@
+import type { Browser } from '../../src/adapters/browser/types';
+import type { Network } from '../../src/adapters/network/types';
+import type { Sharing } from '../../src/adapters/sharing/types';
+import { postToDevBackend } from '../fakes/devBackend';
+
+export const clipboardSharing: Sharing = {
+  shareText: (text) => navigator.clipboard.writeText(text),
+};
+
+export function createPreviewBrowser(network: Network): Browser {
+  return {
+    async openUrl(url) {
+      window.open(url, '_blank', 'noopener');
+    },
+    // A page cannot observe a redirect to the app's scheme, so the dev backend follows it.
+    async openAuthSession(authorizeUrl) {
+      const { redirectUrl } = await postToDevBackend<{ redirectUrl: string }>(
+        network,
+        '/dev/activity/authorizations',
+        { authorizeUrl },
+      );
+      return redirectUrl;
+    },
+  };
+}

@@ -1,0 +1,21 @@
+import { isRunningInExpoGo, registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { registerBackgroundRefresh } from '../src/adapters/backgroundTask/registerBackgroundRefresh';
+import { createAppStore } from '../src/store/createAppStore';
+import { createDevActions } from './actions';
+import { createDevAdapters, isBrowser } from './adapters';
+import { DevApp } from './DevApp';
+import { SAMPLE_RUNNERS } from './sampleRunners';
+
+const adapters = createDevAdapters();
+const store = createAppStore(adapters);
+const actions = createDevActions(store, adapters);
+globalThis.twelveOutDev = { actions, adapters, store, sampleRunners: SAMPLE_RUNNERS };
+
+// Elsewhere there are no background tasks, and the developer menu runs the refresh.
+if (!isBrowser && !isRunningInExpoGo()) {
+  registerBackgroundRefresh(actions.runBackgroundRefresh, adapters.crashReporter);
+}
+
+registerRootComponent(() => createElement(DevApp, { store, actions }));
