@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 
 import type { Adapters } from '../adapters/types';
 import { createDatabase } from '../database/database';
+import { createCoalescingRunner } from '../sync/coalescingRunner';
 import { snapshotLoaded } from './data/slice';
 import { rescheduleNotifications } from './notifications/thunks';
 import { rootReducer } from './rootReducer';
@@ -11,12 +12,6 @@ import type { AppDispatch, RootState, Services } from './types';
 export type AppStore = Omit<Store<RootState>, 'dispatch'> & { dispatch: AppDispatch };
 
 export function createAppStore(adapters: Adapters): AppStore {
-  const services: Services = {
-    adapters,
-    database: createDatabase(adapters.openDatabase),
-    limitNotifierConcurrency: pLimit(1),
-  };
-
   const listeners = createListenerMiddleware<RootState, AppDispatch>({
     onError: (error) => adapters.crashReporter.reportError(error),
   });
@@ -24,6 +19,14 @@ export function createAppStore(adapters: Adapters): AppStore {
     actionCreator: snapshotLoaded,
     effect: (_action, { dispatch }) => dispatch(rescheduleNotifications()),
   });
+
+  const services: Services = {
+    adapters,
+    database: createDatabase(adapters.openDatabase),
+    limitNotifierConcurrency: pLimit(1),
+    runSyncTask: createCoalescingRunner(),
+    startListening: listeners.startListening,
+  };
 
   return configureStore({
     reducer: rootReducer,

@@ -1,5 +1,6 @@
 import { addLocalDays, parseLocalDate } from '../domain/dates';
 import { getDeliveryTime, getPendingWeekStart } from '../domain/weeklyReport';
+import { deleteOrphanedSession, loadSession } from './account/storedSession';
 import { selectIsPro, selectSubscription } from './billing/selectors';
 import { refreshStoreEntitlement } from './billing/thunks';
 import { selectNow, selectStartupStatus, selectToday } from './data/selectors';
@@ -7,6 +8,7 @@ import { startupStatusChanged } from './data/slice';
 import { commitEdit, updateDatabase } from './data/transactions';
 import { refreshHealth } from './health/thunks';
 import { rescheduleNotifications } from './notifications/thunks';
+import { syncNow } from './sync/thunks';
 import { reportError } from './toast/thunks';
 import type { AppThunk } from './types';
 
@@ -16,7 +18,10 @@ export function loadStoredData(): AppThunk<Promise<void>> {
     if (selectStartupStatus(getState()) === 'ready') return;
     dispatch(startupStatusChanged('loading'));
     try {
+      // The session is read first, because an owner without one counts as expired.
+      await dispatch(loadSession());
       await dispatch(updateDatabase(async () => {}));
+      await dispatch(deleteOrphanedSession());
       dispatch(startupStatusChanged('ready'));
     } catch (error) {
       dispatch(reportError(error));
@@ -41,6 +46,7 @@ export function refreshInBackground(): AppThunk<Promise<void>> {
     await dispatch(loadStoredData());
     if (selectStartupStatus(getState()) !== 'ready') return;
     await dispatch(refreshApp());
+    await dispatch(syncNow());
     await dispatch(rescheduleNotifications());
   };
 }

@@ -5,6 +5,7 @@ import { billingSlice } from './billing/slice';
 import { dataSlice } from './data/slice';
 import { notificationsSlice } from './notifications/slice';
 import { onboardingSlice } from './onboarding/slice';
+import { syncSlice } from './sync/slice';
 import { toastSlice } from './toast/slice';
 
 export const rootReducer = combineSlices(
@@ -13,5 +14,6 @@ export const rootReducer = combineSlices(
   dataSlice,
   notificationsSlice,
   onboardingSlice,
+  syncSlice,
   toastSlice,
 );

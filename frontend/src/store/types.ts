@@ -1,8 +1,14 @@
-import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import type {
+  ThunkAction,
+  ThunkDispatch,
+  TypedStartListening,
+  UnknownAction,
+} from '@reduxjs/toolkit';
 import type { Limit } from 'p-limit';
 
 import type { Adapters } from '../adapters/types';
 import type { Database } from '../database/database';
+import type { CoalescingRunner } from '../sync/coalescingRunner';
 import type { rootReducer } from './rootReducer';
 
 /** The extra argument of every thunk. */
@@ -11,6 +17,8 @@ export interface Services {
   database: Database;
   /** Serialises the cancel-then-schedule sequences of the notifier. */
   limitNotifierConcurrency: Limit;
+  runSyncTask: CoalescingRunner;
+  startListening: TypedStartListening<RootState, AppDispatch>;
 }
 
 export type RootState = ReturnType<typeof rootReducer>;

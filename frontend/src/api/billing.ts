@@ -1,0 +1,9 @@
+import { type Entitlement, entitlementSchema } from '../domain/records';
+import type { Api } from './client';
+
+export function postReceipt(api: Api, receipt: string): Promise<Entitlement> {
+  return api.request(
+    (client) => client.POST('/billing/receipts', { body: { receipt } }),
+    entitlementSchema,
+  );
+}

@@ -1,0 +1,70 @@
+import type { IdentityProvider } from '../../adapters/identity/types';
+import { createSession, sessionSchema, type SignInResponse } from '../../api/auth';
+import { createApi } from '../../api/client';
+import { fetchAccountData, joinAccount } from '../../sync/accountData';
+import { updateDatabase } from '../data/transactions';
+import type { AppThunk } from '../types';
+import { selectOwnerUserId } from './selectors';
+import { classifyFailure, type RequestFailure, revokeSession } from './session';
+import { ownerChanging, sessionChanged } from './slice';
+import { writeSession } from './storedSession';
+
+export type { SignInResponse };
+
+export type AuthenticationOutcome =
+  /** `replacesOwner`: completing this sign-in clears another account's data from the phone. */
+  | { status: 'authenticated'; response: SignInResponse; replacesOwner: boolean }
+  | { status: 'cancelled' }
+  | { status: RequestFailure };
+
+/** The first step of a sign-in. It changes nothing on the phone. */
+export function authenticate(provider: IdentityProvider): AppThunk<Promise<AuthenticationOutcome>> {
+  return async (dispatch, getState, { adapters }) => {
+    try {
+      const credential = await adapters.identity.requestCredential(provider);
+      if (!credential) return { status: 'cancelled' };
+      const response = await createSession(createApi(adapters.network), credential);
+      const ownerUserId = selectOwnerUserId(getState());
+      const replacesOwner = ownerUserId !== null && ownerUserId !== response.account.id;
+      return { status: 'authenticated', response, replacesOwner };
+    } catch (error) {
+      return { status: dispatch(classifyFailure(error)) };
+    }
+  };
+}
+
+/**
+ * The second step: downloads the account's data, then stores all of it in one transaction, so that
+ * Home never shows a part. After a failure the data is unchanged, and the call can be repeated.
+ */
+export function completeSignIn(
+  response: SignInResponse,
+  signal?: AbortSignal,
+): AppThunk<Promise<'signedIn' | 'cancelled' | RequestFailure>> {
+  return async (dispatch, getState, { adapters }) => {
+    const session = sessionSchema.parse(response);
+    const isSameOwner = selectOwnerUserId(getState()) === session.account.id;
+    try {
+      const api = createApi(adapters.network, session.sessionToken);
+      const pages = isSameOwner ? null : await fetchAccountData(api);
+      if (signal?.aborted) {
+        void dispatch(revokeSession(session));
+        return 'cancelled';
+      }
+      // The session is written first: it stays unused until its account is the owner.
+      await dispatch(writeSession(session));
+      dispatch(sessionChanged(session));
+      if (pages) {
+        await dispatch(
+          updateDatabase((connection) => {
+            dispatch(ownerChanging());
+            return joinAccount(connection, response, pages);
+          }),
+        );
+      }
+      return 'signedIn';
+    } catch (error) {
+      return dispatch(classifyFailure(error));
+    }
+  };
+}

@@ -1,0 +1,30 @@
+import type { SqlConnection } from '../adapters/sqlite/types';
+import type { SignInResponse } from '../api/auth';
+import type { Api } from '../api/client';
+import type { PullPage } from '../api/sync';
+import { clearDatabase } from '../database/database';
+import { readDeviceState, writeDeviceState } from '../database/deviceState';
+import { deleteLocalSettings } from '../database/syncRecords';
+import { fetchPages, storePage } from './pull';
+
+export async function fetchAccountData(api: Api): Promise<PullPage[]> {
+  const pages: PullPage[] = [];
+  await fetchPages(api, 0, (page) => void pages.push(page));
+  return pages;
+}
+
+/**
+ * Makes the account the owner of the phone's data, and stores its `pages`. Records with no owner
+ * stay queued, and so join the account. Another owner's records are cleared.
+ */
+export async function joinAccount(
+  connection: SqlConnection,
+  { account, user }: SignInResponse,
+  pages: PullPage[],
+): Promise<void> {
+  const { ownerUserId } = await readDeviceState(connection);
+  if (ownerUserId !== null) await clearDatabase(connection);
+  if (user) await deleteLocalSettings(connection);
+  for (const page of pages) await storePage(connection, page);
+  await writeDeviceState(connection, { ownerUserId: account.id });
+}
