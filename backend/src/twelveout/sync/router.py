@@ -2,7 +2,8 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from twelveout.auth.dependencies import SESSION_ERRORS, CurrentAccount
+from twelveout.auth.dependencies import SESSION_ERRORS, CurrentAccount, CurrentClaims
+from twelveout.auth.sessions import get_session_account
 from twelveout.dependencies import CurrentRuntime, DatabaseSession
 from twelveout.errors import CursorInvalidError, RecordLimitExceededError, describe_errors
 from twelveout.sync.pull import read_changes
@@ -14,9 +15,10 @@ router = APIRouter(prefix="/sync", tags=["sync"])
 
 @router.get("", responses=describe_errors(*SESSION_ERRORS, CursorInvalidError))
 def pull_changes(
-    account: CurrentAccount, session: DatabaseSession, since: Annotated[int, Query(ge=0)] = 0
+    claims: CurrentClaims, session: DatabaseSession, since: Annotated[int, Query(ge=0)] = 0
 ) -> PullResponse:
-    return read_changes(session, account, since)
+    # Not CurrentAccount: on the most frequent route, that dependency's thread switch is measurable.
+    return read_changes(session, get_session_account(session, claims), since)
 
 
 @router.post("", responses=describe_errors(*SESSION_ERRORS, RecordLimitExceededError))
