@@ -1,0 +1,1 @@
+"""The forecast rules that a webhook needs. test-vectors/ keeps them equal to the app's."""
