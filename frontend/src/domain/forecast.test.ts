@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { DISTANCE_KEYS, RACE_DISTANCES } from './distances';
 import { computeForecast, computeGain } from './forecast';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createOnboardedRunner, createRunEntry } from '../../../test/factories';
 import { DISTANCE_KEYS } from '../../domain/distances';
