@@ -1,0 +1,36 @@
+import type { BrowserContext, Page } from '@playwright/test';
+
+import type { DevActions } from '../../frontend/dev/actions';
+import type { DevOptions } from '../../frontend/dev/options';
+import type { SampleRunnerName } from '../../frontend/dev/sampleRunners';
+
+/** Opens the app in `context`. A new context is a fresh install on another phone. */
+export async function openApp(context: BrowserContext, options: DevOptions): Promise<Page> {
+  await context.addInitScript((devOptions) => {
+    globalThis.twelveOutDevOptions = devOptions;
+  }, options);
+  const page = await context.newPage();
+  await page.goto('/');
+  return page;
+}
+
+/** Runs one of the developer menu's actions in the page. */
+export async function runDevAction<Name extends keyof DevActions>(
+  page: Page,
+  name: Name,
+  ...parameters: Parameters<DevActions[Name]>
+): Promise<Awaited<ReturnType<DevActions[Name]>>> {
+  await page.waitForFunction(() => 'twelveOutDev' in globalThis);
+  return page.evaluate(
+    (call) => Reflect.apply(twelveOutDev.actions[call.name], undefined, call.parameters),
+    { name: name as keyof DevActions, parameters: parameters as unknown[] },
+  );
+}
+
+export async function loadSampleRunner(page: Page, name: SampleRunnerName): Promise<void> {
+  const runner = await page.waitForFunction(
+    (runnerName) => globalThis.twelveOutDev?.sampleRunners[runnerName],
+    name,
+  );
+  await runDevAction(page, 'loadRunner', await runner.jsonValue());
+}

@@ -1,0 +1,46 @@
+import { randomUUID } from 'node:crypto';
+
+import { test as baseTest, expect, type BrowserContext, type Page } from '@playwright/test';
+
+import type { TestAccount } from '../../frontend/dev/fakes/identity';
+import { openApp, runDevAction } from './device';
+import { API_URL } from './stack';
+
+interface Fixtures {
+  /** Unique to the test, and selected on each of its devices. */
+  account: TestAccount;
+  /** Opens the app on one more phone. `page` is the first. */
+  openDevice: () => Promise<Page>;
+  isMenuHidden: boolean;
+}
+
+export const test = baseTest.extend<Fixtures>({
+  isMenuHidden: [true, { option: true }],
+
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires the destructuring pattern.
+  account: async ({}, provide) => {
+    const subject = randomUUID();
+    await provide({ subject, email: `${subject}@example.com` });
+  },
+
+  openDevice: async ({ browser, account, isMenuHidden }, provide) => {
+    const contexts: BrowserContext[] = [];
+    const uncaughtErrors: Error[] = [];
+    await provide(async () => {
+      const context = await browser.newContext();
+      contexts.push(context);
+      context.on('weberror', (webError) => uncaughtErrors.push(webError.error()));
+      const page = await openApp(context, { apiUrl: API_URL, isMenuHidden });
+      await runDevAction(page, 'selectAccount', account);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(uncaughtErrors).toEqual([]);
+  },
+
+  page: async ({ openDevice }, provide) => {
+    await provide(await openDevice());
+  },
+});
+
+export { expect };
