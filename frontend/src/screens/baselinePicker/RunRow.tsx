@@ -1,0 +1,108 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
+import { IconButton } from '../../components/IconButton';
+import { RunIcon } from '../../components/RunIcon';
+import { TimeText } from '../../components/TimeText';
+import { Touchable } from '../../components/Touchable';
+import { describeUnusableRun, RUN_SOURCE_LABELS } from '../../domain/baselineCandidates';
+import type { DistinctRun } from '../../domain/deduplication';
+import { RACE_DISTANCES } from '../../domain/distances';
+import { predictRaceTime } from '../../domain/forecast';
+import { formatDate, formatPace, formatPerformance, RUN_KIND_LABELS } from '../../domain/format';
+import type { LocalDate, User } from '../../domain/records';
+import { colors, radii, sizes, spacing } from '../../theme';
+
+interface RunRowProps {
+  run: DistinctRun;
+  user: User;
+  today: LocalDate;
+  isSelected: boolean;
+  isBest: boolean;
+  onSelect: () => void;
+  onEdit: () => void;
+}
+
+const MIN_WIDTH_FOR_ICON = 375;
+
+export function RunRow({
+  run,
+  user: { units, goalDistance },
+  today,
+  isSelected,
+  isBest,
+  onSelect,
+  onEdit,
+}: RunRowProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const goal = RACE_DISTANCES[goalDistance];
+  const unusableReason = describeUnusableRun(run);
+  const title = formatPerformance(run, units);
+  const dateText = formatDate(run.localDate, today);
+  const pressProps = unusableReason
+    ? { onPress: onEdit }
+    : { onPress: onSelect, role: 'radio' as const, 'aria-checked': isSelected, hasHaptic: true };
+
+  return (
+    <View style={[styles.card, isSelected && styles.selected]}>
+      <Touchable {...pressProps} style={styles.summary}>
+        {width / fontScale >= MIN_WIDTH_FOR_ICON && (
+          <RunIcon run={run} tone={unusableReason ? 'neutral' : 'info'} />
+        )}
+        <View style={styles.details}>
+          <AppText variant="control">{title}</AppText>
+          <AppText variant="caption">
+            {dateText} · {RUN_KIND_LABELS[run.kind]} · {formatPace(run, units)}
+          </AppText>
+          {run.source !== 'manual' && (
+            <AppText variant="caption">{RUN_SOURCE_LABELS[run.source]} · elapsed time</AppText>
+          )}
+          {unusableReason && (
+            <AppText variant="caption" color="warning">
+              {unusableReason}
+            </AppText>
+          )}
+          {isBest && <Badge label="Best run" />}
+        </View>
+        {!unusableReason && (
+          <View style={styles.prediction}>
+            <TimeText variant="numberSmall" seconds={predictRaceTime(run, goal.distanceM)} />
+            <AppText variant="caption" maxFontSizeMultiplier={1.3}>
+              {goal.shortTitle}
+            </AppText>
+          </View>
+        )}
+      </Touchable>
+      <IconButton
+        icon="create-outline"
+        label={`Edit ${title} on ${dateText}`}
+        color="textSecondary"
+        size={sizes.icon}
+        onPress={onEdit}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    borderRadius: radii.card,
+    borderWidth: 2,
+    borderColor: colors.transparent,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.surfaceSelected },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    paddingRight: 0,
+  },
+  details: { flex: 1, gap: spacing.xs / 2 },
+  prediction: { alignItems: 'flex-end' },
+});

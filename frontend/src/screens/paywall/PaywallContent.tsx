@@ -1,0 +1,81 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { LinkButton } from '../../components/LinkButton';
+import { LoadingState } from '../../components/LoadingState';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { TimeText } from '../../components/TimeText';
+import { useAppSelector } from '../../hooks/storeHooks';
+import { useThunkResult } from '../../hooks/useThunkResult';
+import { selectSubscription } from '../../store/billing/selectors';
+import { loadPlans, purchasePlan, restorePurchases } from '../../store/billing/thunks';
+import { selectForecast } from '../../store/forecast/selectors';
+import { spacing } from '../../theme';
+import { LegalLinks } from '../legal/LegalLinks';
+import { PlanPicker } from './PlanPicker';
+import { ProFeatureList } from './ProFeatureList';
+import { useBillingAction } from './useBillingAction';
+
+/** A whole screen. Without a `topBar`, it is laid out as the content of a tab. */
+export function PaywallContent({ topBar }: { topBar?: ReactNode }): ReactElement {
+  const forecast = useAppSelector(selectForecast);
+  const isLapsed = useAppSelector(selectSubscription).status === 'lapsed';
+  const plans = useThunkResult(loadPlans);
+  const { startBillingAction, isPending } = useBillingAction();
+
+  return (
+    <Screen topBar={topBar} hasTabBar={!topBar}>
+      <View style={styles.header}>
+        <AppText variant="label" color="link">
+          Twelve Out Pro
+        </AppText>
+        <AppText variant="title" role="heading">
+          See every week on the way to{' '}
+          {forecast ? (
+            <TimeText variant="title" color="gain" seconds={forecast.week12S} />
+          ) : (
+            'race day'
+          )}
+        </AppText>
+        {isLapsed && (
+          <AppText variant="bodySmall" color="warning">
+            Your subscription has ended. Your runs and scenarios are still here.
+          </AppText>
+        )}
+      </View>
+      <ProFeatureList />
+      <View>
+        {plans.status === 'loading' && <LoadingState label="Loading plans…" />}
+        {plans.status === 'failed' && (
+          <Notice
+            tone="error"
+            icon="cloud-offline"
+            title="Couldn't reach the store"
+            text="Check your connection to see the plans."
+            actions={[{ label: 'Try again', onPress: plans.retry }]}
+          />
+        )}
+        {plans.status === 'loaded' && (
+          <PlanPicker
+            plans={plans.value}
+            isPending={isPending}
+            onSubscribe={(plan) => startBillingAction(purchasePlan(plan))}
+          />
+        )}
+        <LegalLinks>
+          <LinkButton
+            isSmall
+            label="Restore"
+            spokenLabel="Restore purchases"
+            isDisabled={isPending}
+            onPress={() => startBillingAction(restorePurchases())}
+          />
+        </LegalLinks>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: spacing.xs } });

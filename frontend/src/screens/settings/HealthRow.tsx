@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LinkButton } from '../../components/LinkButton';
+import { SettingsRow } from '../../components/SettingsRow';
+import { Toggle } from '../../components/Toggle';
+import { formatTimestamp } from '../../domain/format';
+import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { useHealthImport } from '../../hooks/useHealthImport';
+import { selectDeviceState, selectToday } from '../../store/data/selectors';
+import { selectIsHealthEnabled } from '../../store/health/selectors';
+import { disconnectHealth, type HealthImportOutcome } from '../../store/health/thunks';
+import { sizes, spacing } from '../../theme';
+import { HealthImportNotice } from '../health/HealthImportNotice';
+import { ImportedMileageOffer } from './ImportedMileageOffer';
+
+const STATUSES = {
+  off: { text: 'Not connected', color: 'textSecondary' },
+  connected: { text: 'Connected', color: 'textSecondary' },
+  denied: { text: 'Denied', color: 'warning' },
+  unavailable: { text: 'Not available on this phone', color: 'warning' },
+  error: { text: 'The last import failed', color: 'error' },
+} as const;
+
+export function HealthRow(): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const today = useAppSelector(selectToday);
+  const { healthStatus, healthReadAt } = useAppSelector(selectDeviceState);
+  const isEnabled = useAppSelector(selectIsHealthEnabled);
+  const { importFromHealth, isImporting } = useHealthImport();
+  const [outcome, setOutcome] = useState<HealthImportOutcome | null>(null);
+  const [isOfferVisible, setIsOfferVisible] = useState(false);
+  const status = STATUSES[healthStatus];
+  const statusText =
+    healthStatus === 'connected' && healthReadAt
+      ? `${status.text} · ${formatTimestamp(healthReadAt, today)}`
+      : status.text;
+
+  async function importRuns(): Promise<void> {
+    setOutcome(null);
+    const result = await importFromHealth();
+    setOutcome(result);
+    setIsOfferVisible(!isEnabled && result.status === 'imported' && result.runCount > 0);
+  }
+
+  async function turnOffHealth(): Promise<void> {
+    setOutcome(null);
+    await dispatch(disconnectHealth());
+  }
+
+  return (
+    <>
+      <SettingsRow
+        title="Health"
+        icon="heart"
+        tone="error"
+        description={isImporting ? 'Reading your runs…' : statusText}
+        descriptionColor={isImporting ? 'textSecondary' : status.color}
+      >
+        <Toggle
+          label="Health"
+          value={isEnabled || isImporting}
+          isDisabled={isImporting}
+          onChange={(isOn) => void (isOn ? importRuns() : turnOffHealth())}
+        />
+      </SettingsRow>
+      {outcome && (
+        <View style={styles.notice}>
+          <HealthImportNotice
+            outcome={outcome}
+            onEnterRun={() => navigation.navigate('RunForm')}
+            onDismiss={() => setOutcome(null)}
+          />
+        </View>
+      )}
+      {isEnabled && (
+        <View style={styles.importLink}>
+          <LinkButton
+            isSmall
+            label="Import from Health"
+            isDisabled={isImporting}
+            onPress={() => void importRuns()}
+          />
+        </View>
+      )}
+      <ImportedMileageOffer visible={isOfferVisible} onClose={() => setIsOfferVisible(false)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingBottom: spacing.lg },
+  importLink: {
+    alignItems: 'flex-start',
+    marginTop: -spacing.md,
+    marginLeft: sizes.iconBadge + spacing.md,
+  },
+});

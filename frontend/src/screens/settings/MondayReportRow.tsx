@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SettingsRow } from '../../components/SettingsRow';
+import { Toggle } from '../../components/Toggle';
+import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { selectMondayReportStatus } from '../../store/notifications/selectors';
+import { disableMondayReport } from '../../store/notifications/thunks';
+import { spacing } from '../../theme';
+import { NotificationsBlockedNotice } from './NotificationsBlockedNotice';
+import { useMondayReport } from './useMondayReport';
+
+export function MondayReportRow(): ReactElement {
+  const dispatch = useAppDispatch();
+  const status = useAppSelector(selectMondayReportStatus);
+  const { enableReport, isPending, isRefused } = useMondayReport();
+  const isBlocked = status === 'blocked';
+  return (
+    <>
+      <SettingsRow
+        title="Monday report"
+        icon="notifications"
+        tone="warning"
+        description={isBlocked ? 'Turn on to allow it on this phone' : 'Every Monday at 08:00'}
+        descriptionColor={isBlocked ? 'warning' : 'textSecondary'}
+      >
+        <Toggle
+          label="Monday report"
+          value={status === 'on'}
+          isDisabled={isPending}
+          onChange={(isOn) => (isOn ? enableReport() : void dispatch(disableMondayReport()))}
+        />
+      </SettingsRow>
+      {isRefused && status !== 'on' && (
+        <View style={styles.notice}>
+          <NotificationsBlockedNotice />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ notice: { paddingBottom: spacing.lg } });
