@@ -1,8 +1,7 @@
-import { useState, type CSSProperties, type ReactElement } from 'react';
+import type { CSSProperties, ReactElement } from 'react';
 
+import { DateSheet } from '../../src/adapters/datePicker/DateSheet';
 import type { DatePickerProps } from '../../src/adapters/datePicker/types';
-import { BottomSheet } from '../../src/components/BottomSheet';
-import { Button } from '../../src/components/Button';
 import { colors, fonts, radii, spacing } from '../../src/theme';
 
 const inputStyle: CSSProperties = {
@@ -15,26 +14,21 @@ const inputStyle: CSSProperties = {
   font: `16px ${fonts.regular}`,
 };
 
-export function BrowserDatePicker(props: DatePickerProps): ReactElement {
-  const [localDate, setLocalDate] = useState(props.value);
+/** An incomplete date has an empty value, which leaves the draft as it was. */
+function renderDateInput(props: DatePickerProps): ReactElement {
   return (
-    <BottomSheet
-      isVisible
-      title="Date of the run"
-      onClose={props.onDismiss}
-      footer={
-        <Button label="Done" isDisabled={!localDate} onPress={() => props.onSelect(localDate)} />
-      }
-    >
-      <input
-        type="date"
-        aria-label="Date picker"
-        value={localDate}
-        min={props.minimumDate}
-        max={props.maximumDate}
-        onChange={(event) => setLocalDate(event.target.value)}
-        style={inputStyle}
-      />
-    </BottomSheet>
+    <input
+      type="date"
+      aria-label="Date picker"
+      defaultValue={props.value}
+      min={props.minimumDate}
+      max={props.maximumDate}
+      onChange={(event) => props.onSelect(event.target.value || props.value)}
+      style={inputStyle}
+    />
   );
+}
+
+export function BrowserDatePicker(props: DatePickerProps): ReactElement {
+  return <DateSheet {...props} renderCalendar={renderDateInput} />;
 }

@@ -1,3 +1,5 @@
+import { Linking } from 'react-native';
+
 import type { Browser } from '../../src/adapters/browser/types';
 import type { Network } from '../../src/adapters/network/types';
 import type { Sharing } from '../../src/adapters/sharing/types';
@@ -22,4 +24,10 @@ export function createPreviewBrowser(network: Network): Browser {
       return redirectUrl;
     },
   };
+}
+
+/** react-native-web has no `Linking.openSettings`. */
+export function installSettingsStandIn(): void {
+  Linking.openSettings = async () =>
+    window.alert('A phone opens its Settings here. Change permissions in the developer menu.');
 }

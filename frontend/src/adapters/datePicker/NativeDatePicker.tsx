@@ -1,13 +1,12 @@
 import DateTimePicker, {
   type DateTimePickerChangeEvent,
 } from '@react-native-community/datetimepicker';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-import { BottomSheet } from '../../components/BottomSheet';
-import { Button } from '../../components/Button';
 import { parseLocalDate, toLocalDate } from '../../domain/dates';
 import { colors } from '../../theme';
+import { DateSheet } from './DateSheet';
 import type { DatePickerProps } from './types';
 
 interface CalendarProps {
@@ -30,25 +29,21 @@ function AndroidDateDialog(props: DatePickerProps): ReactElement {
   return <DateTimePicker {...convertToCalendarProps(props)} onDismiss={props.onDismiss} />;
 }
 
+function renderIosCalendar(props: DatePickerProps): ReactElement {
+  return (
+    <DateTimePicker
+      {...convertToCalendarProps(props)}
+      display="inline"
+      themeVariant="dark"
+      accentColor={colors.link}
+      style={styles.calendar}
+    />
+  );
+}
+
 /** The iOS calendar also reports a change of month or year, so a button confirms the day. */
 function IosDateSheet(props: DatePickerProps): ReactElement {
-  const [localDate, setLocalDate] = useState(props.value);
-  return (
-    <BottomSheet
-      isVisible
-      title="Date of the run"
-      onClose={props.onDismiss}
-      footer={<Button label="Done" onPress={() => props.onSelect(localDate)} />}
-    >
-      <DateTimePicker
-        {...convertToCalendarProps({ ...props, value: localDate, onSelect: setLocalDate })}
-        display="inline"
-        themeVariant="dark"
-        accentColor={colors.link}
-        style={styles.calendar}
-      />
-    </BottomSheet>
-  );
+  return <DateSheet {...props} renderCalendar={renderIosCalendar} />;
 }
 
 export const NativeDatePicker = Platform.OS === 'android' ? AndroidDateDialog : IosDateSheet;
