@@ -12,6 +12,7 @@ import { LoadingState } from './components/LoadingState';
 import { Screen } from './components/Screen';
 import { useAppDispatch, useAppSelector } from './hooks/storeHooks';
 import { useAppLifecycle } from './hooks/useAppLifecycle';
+import { useAutomaticSync } from './hooks/useAutomaticSync';
 import { DatePickerContext } from './hooks/useDatePicker';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { AppStore } from './store/createAppStore';
@@ -52,6 +53,7 @@ function Startup(): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const areFontsSettled = areFontsLoaded || fontError !== null;
   useAppLifecycle();
+  useAutomaticSync();
 
   useEffect(() => {
     if (areFontsSettled && status !== 'loading') hide();

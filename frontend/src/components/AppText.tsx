@@ -21,6 +21,7 @@ export function AppText({
 }: AppTextProps): ReactElement {
   return (
     <Text
+      aria-level={textProps.role === 'heading' ? 1 : undefined}
       maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? 1.3 : 2}
       style={[typography[variant], textColors[color], isCentered && styles.centered, style]}
       {...textProps}

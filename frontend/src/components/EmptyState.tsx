@@ -42,5 +42,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.lg,
   },
   explanation: { alignItems: 'center', gap: spacing.sm, padding: spacing.md },
-  title: { marginTop: spacing.sm },
+  title: { maxWidth: 260, marginTop: spacing.sm },
 });

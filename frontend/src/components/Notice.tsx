@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing, toneBackgrounds, toneColors, type Tone } from '../theme';
+import { radii, sizes, spacing, toneBackgrounds, toneColors, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
@@ -37,27 +37,29 @@ export function Notice({
       role={tone === 'error' ? 'alert' : undefined}
       style={[styles.notice, toneBackgrounds[tone]]}
     >
-      <Icon name={icon} color={toneColors[tone]} />
-      <View style={styles.textColumn}>
-        {title !== undefined && <AppText variant="control">{title}</AppText>}
-        <AppText variant="bodySmall">{text}</AppText>
-        {actions.length > 0 && (
-          <View style={styles.actions}>
-            {actions.map((action) => (
-              <LinkButton key={action.label} isSmall {...action} />
-            ))}
+      <View style={styles.message}>
+        <Icon name={icon} color={toneColors[tone]} />
+        <View style={styles.textColumn}>
+          {title !== undefined && <AppText variant="control">{title}</AppText>}
+          <AppText variant="bodySmall">{text}</AppText>
+        </View>
+        {onDismiss && (
+          <View style={styles.dismiss}>
+            <IconButton
+              icon="close"
+              label="Dismiss"
+              color="textSecondary"
+              size={DISMISS_ICON_SIZE}
+              onPress={onDismiss}
+            />
           </View>
         )}
       </View>
-      {onDismiss && (
-        <View style={styles.dismiss}>
-          <IconButton
-            icon="close"
-            label="Dismiss"
-            color="textSecondary"
-            size={DISMISS_ICON_SIZE}
-            onPress={onDismiss}
-          />
+      {actions.length > 0 && (
+        <View style={styles.actions}>
+          {actions.map((action) => (
+            <LinkButton key={action.label} isSmall {...action} />
+          ))}
         </View>
       )}
     </View>
@@ -65,12 +67,14 @@ export function Notice({
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', gap: spacing.md, padding: spacing.lg, borderRadius: radii.card },
+  notice: { padding: spacing.lg, borderRadius: radii.card },
+  message: { flexDirection: 'row', gap: spacing.md },
   textColumn: { flex: 1 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.xl,
+    marginLeft: sizes.icon + spacing.md,
     marginBottom: -spacing.md,
   },
   dismiss: { margin: -spacing.md },

@@ -1,10 +1,11 @@
 import type { CurrentForecast } from './currentForecast';
 import type { ForecastResult } from './forecast';
 import { subtractRoundedDurations } from './format';
+import { getPlanWeekNumber } from './plan';
 import type { LocalDate } from './records';
 
 export interface PlanResult {
-  /** `unmeasured`: the baseline predates the plan, so it says nothing about the 12 weeks. */
+  /** `unmeasured`: the baseline is from week 1 or earlier, or is an easy run that falls short. */
   outcome: 'reached' | 'missed' | 'unmeasured';
   /** Whole seconds by which today's time beats the reference's week 12. Negative when slower. */
   marginS: number;
@@ -16,6 +17,8 @@ export function computePlanResult(
   planStartDate: LocalDate,
 ): PlanResult {
   const marginS = subtractRoundedDurations(reference.week12S, forecast.todayS);
-  if (forecast.baseline.run.localDate < planStartDate) return { outcome: 'unmeasured', marginS };
-  return { outcome: marginS >= 0 ? 'reached' : 'missed', marginS };
+  const { localDate, kind } = forecast.baseline.run;
+  if (getPlanWeekNumber(planStartDate, localDate) <= 1) return { outcome: 'unmeasured', marginS };
+  if (marginS >= 0) return { outcome: 'reached', marginS };
+  return { outcome: kind === 'easy' ? 'unmeasured' : 'missed', marginS };
 }

@@ -1,9 +1,10 @@
 import {
+  BottomTabBar,
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { playSelectionHaptic } from '../components/haptics';
@@ -44,6 +45,11 @@ export function TabNavigator(): ReactElement {
 
   return (
     <Tabs.Navigator
+      tabBar={(props) => (
+        <View role="navigation">
+          <BottomTabBar {...props} />
+        </View>
+      )}
       screenListeners={{ tabPress: playSelectionHaptic }}
       screenOptions={{
         headerShown: false,

@@ -19,7 +19,7 @@ export interface ChartGeometry {
 
 const TICK_STEPS_S = [5, 10, 15, 30, 60, 120, 300, 600, 900, 1800];
 const LARGEST_TICK_STEP_S = 3600;
-const MAX_TICK_INTERVAL_COUNT = 3.5;
+const MAX_TICK_INTERVAL_COUNT = 4;
 const MIN_TIME_RANGE_S = 10;
 /** The space under the fastest time, as a share of the time range. */
 const LOWER_MARGIN_SHARE = 0.18;

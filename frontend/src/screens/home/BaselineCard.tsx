@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { IconBadge } from '../../components/IconBadge';
 import { LinkButton } from '../../components/LinkButton';
+import { RunIcon } from '../../components/RunIcon';
 import {
   MIN_BASELINE_DISTANCE_M,
   RECENT_RUN_DAYS,
@@ -29,14 +29,13 @@ export function BaselineCard({ baseline }: { baseline: BaselineSelection }): Rea
   return (
     <Card>
       <View style={styles.row}>
-        <IconBadge icon="trophy" />
+        <RunIcon run={run} />
         <View accessible style={styles.textColumn}>
-          <AppText variant="secondary">
-            {run.source === 'manual' ? 'Based on:' : 'Based on (elapsed time):'}
-          </AppText>
+          <AppText variant="secondary">Based on:</AppText>
           <AppText variant="control">
             {`${formatPerformance(run, units)} on ${formatDate(run.localDate, today)}`}
           </AppText>
+          {run.source !== 'manual' && <AppText variant="caption">Elapsed time</AppText>}
         </View>
         <LinkButton label="Change" onPress={() => navigation.navigate('BaselinePicker')} />
       </View>

@@ -19,7 +19,6 @@ import { ProgressLink } from '../progress/ProgressLink';
 import { BaselineCard } from './BaselineCard';
 import { BaselineQuestion } from './BaselineQuestion';
 import { ForecastCard } from './ForecastCard';
-import { HomeFooter } from './HomeFooter';
 import { LockedChartCard } from './LockedChartCard';
 import { WeeklyReportCard } from './WeeklyReportCard';
 
@@ -90,7 +89,6 @@ export function ForecastOverview({
       )}
       <BaselineCard baseline={forecast.baseline} />
       <ProgressLink />
-      <HomeFooter />
     </>
   );
 }

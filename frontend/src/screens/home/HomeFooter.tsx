@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { formatTimestamp } from '../../domain/format';
@@ -12,11 +12,13 @@ export function HomeFooter(): ReactElement {
   const lastUpdatedAt = useAppSelector(selectLastUpdatedAt);
   const today = useAppSelector(selectToday);
   return (
-    <AppText variant="caption" isCentered style={styles.footer}>
-      Estimate, not a guarantee
-      {lastUpdatedAt && ` · Updated ${formatTimestamp(lastUpdatedAt, today)}`}
-    </AppText>
+    <View style={styles.footer}>
+      <AppText variant="caption">Estimate, not a guarantee</AppText>
+      {lastUpdatedAt && (
+        <AppText variant="caption">{`Updated ${formatTimestamp(lastUpdatedAt, today)}`}</AppText>
+      )}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ footer: { marginTop: spacing.xs } });
+const styles = StyleSheet.create({ footer: { alignItems: 'center', marginTop: spacing.xs } });

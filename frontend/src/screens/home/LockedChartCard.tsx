@@ -11,12 +11,13 @@ import { GradientCurve } from '../../components/chart/GradientCurve';
 import { colors, spacing } from '../../theme';
 
 /** A fixed shape in a 300 × 160 box: the blur never covers the runner's real targets. */
-const PLACEHOLDER_END = { x: 276, y: 128 };
+const PLACEHOLDER_END = { x: 276, y: 134 };
 const PLACEHOLDER_POINTS = [
-  { x: 20, y: 44 },
-  { x: 70, y: 76 },
-  { x: 130, y: 101 },
-  { x: 200, y: 119 },
+  { x: 18, y: 48 },
+  { x: 45, y: 80 },
+  { x: 85, y: 103 },
+  { x: 140, y: 119 },
+  { x: 200, y: 128 },
   PLACEHOLDER_END,
 ];
 const BODY_HEIGHT = 156;
@@ -26,7 +27,13 @@ export function LockedChartCard({ onUnlock }: { onUnlock: () => void }): ReactEl
   return (
     <Card style={styles.card}>
       <BlurTargetView ref={blurTargetRef} aria-hidden style={styles.placeholder}>
-        <Svg width="100%" height="100%" viewBox="0 0 300 160" preserveAspectRatio="none">
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox="0 0 300 160"
+          preserveAspectRatio="none"
+          opacity={0.6}
+        >
           <GradientCurve points={PLACEHOLDER_POINTS} bottom={160} />
           <EndMarker {...PLACEHOLDER_END} />
         </Svg>

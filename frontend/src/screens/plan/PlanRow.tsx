@@ -14,7 +14,7 @@ import {
 import { getEffectiveTarget, type PlanWeek } from '../../domain/plan';
 import type { Units } from '../../domain/records';
 import { computePace } from '../../domain/units';
-import { colors, radii, spacing } from '../../theme';
+import { colors, radii, spacing, typography } from '../../theme';
 import { columnStyles } from './columnStyles';
 
 export type WeekTiming = 'past' | 'current' | 'future';
@@ -58,7 +58,11 @@ export function PlanRow({
       style={[columnStyles.row, styles.row, isCurrent && styles.currentRow]}
     >
       <View style={columnStyles.dateGroup}>
-        <AppText variant="numberSmall" color={mainColor} style={columnStyles.week}>
+        <AppText
+          variant="numberSmall"
+          color={mainColor}
+          style={[columnStyles.week, styles.weekNumber]}
+        >
           {week}
         </AppText>
         <View>
@@ -78,7 +82,7 @@ export function PlanRow({
           {adjustedTargetS !== null && (
             <AppText
               variant="caption"
-              color={isCurrent ? 'text' : 'link'}
+              color={timing === 'future' ? 'link' : detailColor}
               maxFontSizeMultiplier={1.3}
             >
               {`Adjusted ${formatDuration(adjustedTargetS)}`}
@@ -101,5 +105,6 @@ export function PlanRow({
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.xs, borderRadius: radii.badge },
   currentRow: { backgroundColor: colors.primary },
+  weekNumber: { fontSize: typography.heading.fontSize },
   targets: { alignItems: 'flex-end' },
 });

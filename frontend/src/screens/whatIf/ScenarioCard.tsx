@@ -9,6 +9,7 @@ import { HeroTime } from '../../components/HeroTime';
 import type { ForecastResult } from '../../domain/forecast';
 import { formatDurationDifference, formatSpokenDuration } from '../../domain/format';
 import type { WhatIfResult } from '../../domain/whatIf';
+import { spacing } from '../../theme';
 
 interface ScenarioCardProps {
   result: WhatIfResult;
@@ -46,7 +47,7 @@ export function ScenarioCard({ result, baseForecast }: ScenarioCardProps): React
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0 },
+  card: { gap: spacing.xs },
   header: { flexDirection: 'row', alignItems: 'center' },
   label: { flex: 1 },
 });
