@@ -8,12 +8,11 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { computeForecastForDistance, type CurrentForecast } from '../../domain/currentForecast';
 import { DISTANCE_KEYS, RACE_DISTANCES } from '../../domain/distances';
-import { PLAN_WEEK_COUNT } from '../../domain/forecast';
-import type { PlanStatus } from '../../domain/plan';
 import type { DistanceKey } from '../../domain/records';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { selectIsPro } from '../../store/billing/selectors';
 import { selectPlanStatus } from '../../store/forecast/selectors';
+import { describePlanStatus } from '../plan/describePlanStatus';
 import { PlanResultCard } from '../plan/PlanResultCard';
 import { ProgressLink } from '../progress/ProgressLink';
 import { BaselineCard } from './BaselineCard';
@@ -21,11 +20,6 @@ import { BaselineQuestion } from './BaselineQuestion';
 import { ForecastCard } from './ForecastCard';
 import { LockedChartCard } from './LockedChartCard';
 import { WeeklyReportCard } from './WeeklyReportCard';
-
-function describePlanStatus(status: PlanStatus | null): string {
-  if (status?.phase === 'active') return `Week ${status.week} of ${PLAN_WEEK_COUNT}`;
-  return status?.phase === 'finished' ? 'Plan complete' : 'Week 1 starts Monday';
-}
 
 export function ForecastOverview({
   goalForecast,

@@ -8,42 +8,44 @@ import { IconBadge } from '../../components/IconBadge';
 import { Stat, StatRow } from '../../components/Stat';
 import { TimeText } from '../../components/TimeText';
 import { formatDurationDifference } from '../../domain/format';
-import { computePlanResult, type PlanResult } from '../../domain/planResult';
+import type { ProgressStatus } from '../../domain/progress';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
-import { selectUser } from '../../store/data/selectors';
 import {
   selectForecast,
   selectPlanStatus,
   selectReferenceForecast,
 } from '../../store/forecast/selectors';
+import { selectProgress } from '../../store/progress/selectors';
 import { startNewPlan } from '../../store/settings/thunks';
 import { spacing } from '../../theme';
 
-function describeResult({ outcome, marginS }: PlanResult): string {
-  const margin = formatDurationDifference(marginS);
-  if (outcome === 'unmeasured') return 'Add a race or a hard run to see how far you came.';
-  if (outcome === 'missed') return `You finished ${margin} short of your forecast.`;
-  return marginS === 0 ? 'You matched your forecast.' : `You beat your forecast by ${margin}.`;
+function describeResult(status: ProgressStatus): string {
+  if (!('aheadS' in status)) return 'Add a race or a hard run to see how far you came.';
+  const margin = formatDurationDifference(status.aheadS);
+  if (status.aheadS === 0) return 'You matched your forecast.';
+  if (status.aheadS > 0) return `You beat your forecast by ${margin}.`;
+  return status.kind === 'onTrack'
+    ? `You finished within ${margin} of your forecast.`
+    : `You finished ${margin} short of your forecast.`;
 }
 
 /** The result against the reference forecast. Null until week 12 has ended. */
 export function PlanResultCard(): ReactElement | null {
   const dispatch = useAppDispatch();
   const status = useAppSelector(selectPlanStatus);
-  const user = useAppSelector(selectUser);
+  const progress = useAppSelector(selectProgress);
   const forecast = useAppSelector(selectForecast);
   const reference = useAppSelector(selectReferenceForecast);
-  if (status?.phase !== 'finished' || !user || !forecast || !reference) return null;
+  if (status?.phase !== 'finished' || !progress || !forecast || !reference) return null;
 
-  const result = computePlanResult(forecast, reference, user.planStartDate);
-  const isReached = result.outcome === 'reached';
+  const isReached = progress.status.kind === 'ahead' || progress.status.kind === 'onTrack';
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
         <IconBadge icon={isReached ? 'trophy' : 'flag'} tone={isReached ? 'gain' : 'info'} />
         <View style={styles.textColumn}>
           <AppText variant="row">Your 12 weeks are done</AppText>
-          <AppText variant="secondary">{describeResult(result)}</AppText>
+          <AppText variant="secondary">{describeResult(progress.status)}</AppText>
         </View>
       </View>
       <StatRow>

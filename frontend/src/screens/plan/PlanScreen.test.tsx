@@ -89,6 +89,7 @@ describe('after week 12', () => {
   it.each([
     [2820, 'You beat your forecast by 30 s.'],
     [2850, 'You matched your forecast.'],
+    [2855, 'You finished within 5 s of your forecast.'],
     [2925, 'You finished 1:15 short of your forecast.'],
   ])(
     'compares a last race of %i s with the reference forecast',

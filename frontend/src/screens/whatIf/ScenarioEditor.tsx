@@ -13,6 +13,7 @@ import { selectScenarios } from '../../store/scenarios/selectors';
 import { saveScenario } from '../../store/scenarios/thunks';
 import { ExtraDistanceSlider } from './ExtraDistanceSlider';
 import { ScenarioCard } from './ScenarioCard';
+import { SteepIncreaseNotice } from './SteepIncreaseNotice';
 
 interface ScenarioEditorProps {
   forecast: CurrentForecast;
@@ -37,12 +38,7 @@ export function ScenarioEditor({ forecast, units }: ScenarioEditorProps): ReactE
           text={`The forecast reaches its largest gain at ${formatWeeklyDistance(MAX_GAIN_WEEKLY_KM, units)} a week, so running more than that doesn't change it.`}
         />
       )}
-      {result.isSteepIncrease && (
-        <Notice
-          tone="warning"
-          text="That adds more than half of what you run now. Build up gradually to lower the risk of injury."
-        />
-      )}
+      {result.isSteepIncrease && <SteepIncreaseNotice />}
       <Button
         label={isSaved ? 'Scenario saved' : 'Save scenario'}
         icon={isSaved ? 'checkmark' : undefined}
