@@ -11,8 +11,8 @@ import { describeUnusableRun, RUN_SOURCE_LABELS } from '../../domain/baselineCan
 import type { DistinctRun } from '../../domain/deduplication';
 import { RACE_DISTANCES } from '../../domain/distances';
 import { predictRaceTime } from '../../domain/forecast';
-import { formatDate, formatPace, formatPerformance, RUN_KIND_LABELS } from '../../domain/format';
-import type { LocalDate, User } from '../../domain/records';
+import { formatDate, formatPace, formatPerformance } from '../../domain/format';
+import type { LocalDate, RunKind, User } from '../../domain/records';
 import { colors, radii, sizes, spacing } from '../../theme';
 
 interface RunRowProps {
@@ -25,7 +25,9 @@ interface RunRowProps {
   onEdit: () => void;
 }
 
+const KIND_LABELS: Record<RunKind, string> = { race: 'Race', hard: 'Hard', easy: 'Easy' };
 const MIN_WIDTH_FOR_ICON = 375;
+const NO_BREAK_SPACE = '\u00a0';
 
 export function RunRow({
   run,
@@ -41,6 +43,7 @@ export function RunRow({
   const unusableReason = describeUnusableRun(run);
   const title = formatPerformance(run, units);
   const dateText = formatDate(run.localDate, today);
+  const paceText = formatPace(run, units).replace(' ', NO_BREAK_SPACE);
   const pressProps = unusableReason
     ? { onPress: onEdit }
     : { onPress: onSelect, role: 'radio' as const, 'aria-checked': isSelected, hasHaptic: true };
@@ -54,7 +57,7 @@ export function RunRow({
         <View style={styles.details}>
           <AppText variant="control">{title}</AppText>
           <AppText variant="caption">
-            {dateText} · {RUN_KIND_LABELS[run.kind]} · {formatPace(run, units)}
+            {dateText} · {KIND_LABELS[run.kind]} · {paceText}
           </AppText>
           {run.source !== 'manual' && (
             <AppText variant="caption">{RUN_SOURCE_LABELS[run.source]} · elapsed time</AppText>

@@ -70,11 +70,8 @@ export function ImportedRunScreen({ navigation, route }: ScreenProps<'ImportedRu
       </Card>
       {unusableReason && <Notice tone="warning" text={unusableReason} />}
       <RunKindField value={kind} onChange={setKind} />
-      <SettingsGroup footnote="Elapsed time runs from start to finish, pauses included. To correct the distance or time, edit the run where you recorded it.">
-        <SettingsRow
-          title="Exclude this run"
-          description="Leaves it out of your forecast and your mileage."
-        >
+      <SettingsGroup footnote="Elapsed time includes pauses. To correct the distance or time, edit the run where you recorded it.">
+        <SettingsRow title="Exclude this run" description="From your forecast and your mileage">
           <Toggle label="Exclude this run" value={isExcluded} onChange={setIsExcluded} />
         </SettingsRow>
       </SettingsGroup>

@@ -49,7 +49,7 @@ export const PRIVACY_POLICY: LegalDocument = {
     {
       heading: 'Exporting and deleting',
       paragraphs: [
-        'You can export your data from Settings, free of charge. An export prepared by the server is deleted after a day.',
+        'With an account, you can export your data from Settings, free of charge. The export file is deleted from our server after a day.',
         'Delete account, in Settings, removes your data from our server and from your phone, and revokes our access to Apple sign-in and the activity service. We keep only a random account identifier, so that your other devices know to clear their copy. Without an account, Erase my data clears the phone.',
       ],
     },

@@ -44,18 +44,25 @@ export function MileageStep({
   return (
     <StepScreen
       stepNumber={4}
-      title="How far do you run in a week?"
+      title="How far do you run each week?"
       description="Think of the last four weeks. It sets how much you can gain."
       footer={<Button label="Calculate" isLoading={isPending} onPress={submitMileage} />}
     >
       <NumberField
         label="Weekly mileage"
         suffix={`${units} a week`}
-        placeholder="0"
         value={text}
         error={isSubmitted ? error : undefined}
         onChangeText={onChange}
       />
+      {importedKm === null && (
+        <Notice
+          tone="neutral"
+          icon="bulb"
+          title="Not sure?"
+          text="Multiply your usual distance by the number of times you run in a week. A rough number is enough."
+        />
+      )}
       {isImported && (
         <Notice
           icon="heart"

@@ -1,11 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { ActivityIndicator } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { SettingsGroup } from '../../components/SettingsGroup';
-import { SettingsRow } from '../../components/SettingsRow';
 import { findAutomaticBaseline, RECENT_RUN_DAYS } from '../../domain/baseline';
 import { formatDate, formatPace, formatPerformance } from '../../domain/format';
 import type { Units } from '../../domain/records';
@@ -13,8 +10,8 @@ import { useAppSelector } from '../../hooks/storeHooks';
 import { useHealthImport } from '../../hooks/useHealthImport';
 import { selectRuns, selectToday } from '../../store/data/selectors';
 import type { HealthImportOutcome } from '../../store/health/thunks';
-import { colors } from '../../theme';
 import { HealthImportNotice } from '../health/HealthImportNotice';
+import { SourceCard } from './SourceCard';
 import { StepScreen } from './StepScreen';
 
 interface SourceStepProps {
@@ -30,7 +27,6 @@ export function SourceStep({ units, onEnterRun, onContinue }: SourceStepProps): 
   const [outcome, setOutcome] = useState<HealthImportOutcome | null>(null);
 
   async function importRuns(): Promise<void> {
-    if (isImporting) return;
     setOutcome(null);
     setOutcome(await importFromHealth());
   }
@@ -52,27 +48,20 @@ export function SourceStep({ units, onEnterRun, onContinue }: SourceStepProps): 
           </AppText>
         </Card>
       )}
-      <SettingsGroup>
-        <SettingsRow
-          title="Import from Health"
-          icon="heart"
-          tone="error"
-          description={
-            isImporting ? 'Reading your runs…' : 'Finds your best run and your weekly mileage'
-          }
-          onPress={() => void importRuns()}
-        >
-          {isImporting && <ActivityIndicator color={colors.link} aria-hidden />}
-        </SettingsRow>
-      </SettingsGroup>
-      <SettingsGroup>
-        <SettingsRow
-          title="Enter a run"
-          icon="create"
-          description="All you need is a distance and a time"
-          onPress={onEnterRun}
-        />
-      </SettingsGroup>
+      <SourceCard
+        title="Import from Health"
+        icon="heart"
+        tone="error"
+        description={isImporting ? 'Reading your runs…' : 'Finds your best run and your mileage'}
+        isLoading={isImporting}
+        onPress={() => void importRuns()}
+      />
+      <SourceCard
+        title="Enter a run"
+        icon="stopwatch"
+        description="Just a distance and a time"
+        onPress={onEnterRun}
+      />
       <AppText variant="caption">
         From Health, Twelve Out reads only the date, distance and time of your runs in the last{' '}
         {RECENT_RUN_DAYS} days; with Pro, also in the background. They leave this phone only if you

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -7,11 +7,13 @@ import { LoadingState } from '../../components/LoadingState';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { TimeText } from '../../components/TimeText';
-import { useAppSelector } from '../../hooks/storeHooks';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useThunkResult } from '../../hooks/useThunkResult';
 import { selectSubscription } from '../../store/billing/selectors';
 import { loadPlans, purchasePlan, restorePurchases } from '../../store/billing/thunks';
 import { selectForecast } from '../../store/forecast/selectors';
+import { type ToastMessage, toastShown } from '../../store/toast/slice';
 import { spacing } from '../../theme';
 import { LegalLinks } from '../legal/LegalLinks';
 import { PlanPicker } from './PlanPicker';
@@ -20,13 +22,33 @@ import { useBillingAction } from './useBillingAction';
 
 /** A whole screen. Without a `topBar`, it is laid out as the content of a tab. */
 export function PaywallContent({ topBar }: { topBar?: ReactNode }): ReactElement {
+  const dispatch = useAppDispatch();
   const forecast = useAppSelector(selectForecast);
   const isLapsed = useAppSelector(selectSubscription).status === 'lapsed';
   const plans = useThunkResult(loadPlans);
-  const { startBillingAction, isPending } = useBillingAction();
+  const [message, setMessage] = useState<ToastMessage | null>(null);
+  // A success removes this screen, so its message is a toast.
+  const { startBillingAction, isPending } = useBillingAction((result) => {
+    if (result.tone === 'success') dispatch(toastShown(result));
+    else setMessage(result);
+  });
+  const visibleMessage = isPending ? null : message;
+  useAnnouncement(visibleMessage?.text);
 
   return (
-    <Screen topBar={topBar} hasTabBar={!topBar}>
+    <Screen
+      topBar={topBar}
+      hasTabBar={!topBar}
+      footer={
+        visibleMessage && (
+          <Notice
+            tone={visibleMessage.tone === 'error' ? 'error' : 'info'}
+            text={visibleMessage.text}
+            onDismiss={() => setMessage(null)}
+          />
+        )
+      }
+    >
       <View style={styles.header}>
         <AppText variant="label" color="link">
           Twelve Out Pro

@@ -6,10 +6,10 @@ import { Icon, type IconName } from '../../components/Icon';
 import { radii, sizes, spacing, toneBackgrounds } from '../../theme';
 
 const FEATURES: { icon: IconName; text: string }[] = [
-  { icon: 'calendar', text: 'Target time and pace for all 12 weeks' },
-  { icon: 'stopwatch', text: 'Training paces and splits for each week' },
+  { icon: 'calendar', text: 'Targets for all 12 weeks' },
+  { icon: 'stopwatch', text: "Each week's paces and splits" },
   { icon: 'stats-chart', text: 'Your progress against the plan' },
-  { icon: 'flag', text: '5K, 10K, half and marathon forecasts' },
+  { icon: 'flag', text: '5K, 10K, half and marathon' },
   { icon: 'options', text: 'What extra mileage would gain you' },
   { icon: 'trophy', text: 'The mileage your goal time needs' },
   { icon: 'sync', text: 'Updates itself after every run' },
@@ -33,7 +33,7 @@ export function ProFeatureList(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 1, gap: spacing.xs },
+  list: { flexGrow: 1, gap: spacing.sm },
   feature: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   icon: { padding: spacing.sm, borderRadius: radii.badge },
   text: { flex: 1 },

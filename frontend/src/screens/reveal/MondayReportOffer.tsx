@@ -37,8 +37,8 @@ export function MondayReportOffer({ forecast, onDone }: MondayReportOfferProps):
   return (
     <OfferScreen
       icon="notifications"
-      title="See what each week gained"
-      message="One notification, on Mondays at 08:00."
+      title="See your weekly gain"
+      message="Every Monday at 08:00, one notification tells you what last week's training changed."
       acceptButton={
         <Button label="Turn on Monday report" isLoading={isPending} onPress={enableReport} />
       }

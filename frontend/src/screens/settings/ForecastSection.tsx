@@ -41,7 +41,7 @@ export function ForecastSection({ user }: { user: User }): ReactElement {
         description={
           importedKm === null
             ? 'No runs imported yet'
-            : `4-week average: ${formatWeeklyDistance(importedKm, user.units)}`
+            : `${formatWeeklyDistance(importedKm, user.units)} a week on average`
         }
       >
         <Toggle

@@ -21,7 +21,7 @@ export function MondayReportRow(): ReactElement {
         title="Monday report"
         icon="notifications"
         tone="warning"
-        description={isBlocked ? 'Turn on to allow it on this phone' : 'Every Monday at 08:00'}
+        description={isBlocked ? 'Turn on to allow it on this phone' : 'Mondays at 08:00'}
         descriptionColor={isBlocked ? 'warning' : 'textSecondary'}
       >
         <Toggle

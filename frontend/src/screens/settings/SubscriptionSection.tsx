@@ -7,9 +7,10 @@ import { SettingsGroup } from '../../components/SettingsGroup';
 import { SettingsRow } from '../../components/SettingsRow';
 import { toLocalDate } from '../../domain/dates';
 import { formatLongDate } from '../../domain/format';
-import { useAppSelector } from '../../hooks/storeHooks';
+import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { selectSubscription } from '../../store/billing/selectors';
 import { restorePurchases } from '../../store/billing/thunks';
+import { toastShown } from '../../store/toast/slice';
 import { colors } from '../../theme';
 import { useBillingAction } from '../paywall/useBillingAction';
 
@@ -19,9 +20,12 @@ const UPGRADE_ROWS = {
 };
 
 export function SubscriptionSection(): ReactElement {
+  const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const subscription = useAppSelector(selectSubscription);
-  const { startBillingAction, isPending } = useBillingAction();
+  const { startBillingAction, isPending } = useBillingAction((message) =>
+    dispatch(toastShown(message)),
+  );
   const isActive = subscription.status === 'active';
   return (
     <SettingsGroup

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { HeroCurve } from '../../components/chart/HeroCurve';
 import { useHeroCurveHeight } from '../../components/chart/useHeroCurveHeight';
-import { HeroTime } from '../../components/HeroTime';
 import { TimeText } from '../../components/TimeText';
 import { computeForecast } from '../../domain/forecast';
 import { formatSpokenDuration } from '../../domain/format';
@@ -35,7 +34,12 @@ export function ExampleForecast(): ReactElement {
           <AppText variant="label" allowFontScaling={false}>
             Week 12
           </AppText>
-          <HeroTime seconds={week12S} color="gain" maxFontSize={isTall ? 68 : 44} />
+          <TimeText
+            seconds={week12S}
+            color="gain"
+            allowFontScaling={false}
+            style={isTall ? styles.largeTime : styles.time}
+          />
         </View>
       </View>
     </View>
@@ -45,7 +49,9 @@ export function ExampleForecast(): ReactElement {
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: 'center' },
   curve: { paddingTop: spacing.xl },
-  today: { position: 'absolute', top: 0, left: spacing.xxl },
+  today: { position: 'absolute', top: 0, left: '12%' },
   week12: { position: 'absolute', top: '15%', right: spacing.sm, alignItems: 'flex-end' },
-  lowerWeek12: { top: '38%' },
+  lowerWeek12: { top: '36%' },
+  time: { fontSize: 44, lineHeight: 50 },
+  largeTime: { fontSize: 72, lineHeight: 80 },
 });
