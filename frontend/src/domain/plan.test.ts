@@ -28,6 +28,12 @@ test('a baseline from before the plan adjusts no target', () => {
   expect(weeks.map((week) => week.adjustedTargetS)).toEqual(Array(12).fill(null));
 });
 
+test("a baseline from the plan's first day adjusts no target", () => {
+  const forecast = createCurrentForecast({ localDate: PLAN_START_DATE });
+  const weeks = buildPlanWeeks(forecast, PLAN_START_DATE);
+  expect(weeks.map((week) => week.adjustedTargetS)).toEqual(Array(12).fill(null));
+});
+
 test('a baseline from after the plan adjusts no target', () => {
   const weeks = buildPlanWeeks(createCurrentForecast({ localDate: '2027-06-01' }), PLAN_START_DATE);
   expect(weeks.map((week) => week.adjustedTargetS)).toEqual(Array(12).fill(null));

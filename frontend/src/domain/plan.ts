@@ -39,11 +39,13 @@ export function getPlanStatus(planStartDate: LocalDate, today: LocalDate): PlanS
 export function buildPlanWeeks(forecast: CurrentForecast, planStartDate: LocalDate): PlanWeek[] {
   const { todayS, gainFraction, weekly, baseline } = forecast;
   const baselineWeek = getPlanWeekNumber(planStartDate, baseline.run.localDate);
+  // A run on the plan's first day is its starting point, and holds no gain.
+  const isBaselineMidPlan = baseline.run.localDate > planStartDate;
   // A baseline from week k already holds k weeks of gain, which the curve would count again.
   const adjustmentFactor = todayS / computeWeekTarget(todayS, gainFraction, baselineWeek);
   return weekly.map((targetS, index) => {
     const week = index + 1;
-    const isAdjusted = baselineWeek >= 1 && week >= baselineWeek;
+    const isAdjusted = isBaselineMidPlan && week >= baselineWeek;
     return {
       week,
       monday: getPlanWeekStart(planStartDate, week),
