@@ -9,6 +9,8 @@ export const RECENT_RUN_DAYS = 90;
 export const MIN_BASELINE_DISTANCE_M = 3000;
 const RACE_PREFERENCE_FACTOR = 1.01;
 const RANKING_DISTANCE_M = 10000;
+/** Keeps a race that is exactly 1% slower within the limit after floating-point rounding. */
+const RANKING_TOLERANCE_S = 1e-6;
 
 export interface BaselineSelection {
   run: DistinctRun;
@@ -54,7 +56,7 @@ export function findBestRun(runs: DistinctRun[]): DistinctRun | undefined {
     );
   const [fastest] = rankedRuns;
   if (!fastest) return undefined;
-  const raceLimitS = RACE_PREFERENCE_FACTOR * fastest.timeS;
+  const raceLimitS = RACE_PREFERENCE_FACTOR * fastest.timeS + RANKING_TOLERANCE_S;
   const closeRace = rankedRuns.find(({ run, timeS }) => run.kind === 'race' && timeS <= raceLimitS);
   return (closeRace ?? fastest).run;
 }
