@@ -1,20 +1,20 @@
 """The real API, plus the routes that control the stand-ins and CORS for the browser preview."""
 
-from typing import Annotated
-
-from fastapi import APIRouter, Depends, FastAPI
+from fastapi import APIRouter, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
-from dev.runtime import DevRuntime
+from dev.activity_consent import router as consent_router
+from dev.activity_runs import router as runs_router
+from dev.runtime import CurrentDevRuntime, DevRuntime
+from dev.settings import ACTIVITY_PROVIDER_PATH
+from tests.fakes.activity_api import create_provider_app
 from twelveout.app import create_app
 from twelveout.auth.schemas import Provider
 from twelveout.billing.models import Subscription
 from twelveout.billing.service import verify_subscription
-from twelveout.dependencies import DatabaseSession, get_runtime
+from twelveout.dependencies import DatabaseSession
 from twelveout.errors import NotFoundError
 from twelveout.schemas import Identifier, Schema
-
-CurrentDevRuntime = Annotated[DevRuntime, Depends(get_runtime)]
 
 router = APIRouter(prefix="/dev", include_in_schema=False)
 
@@ -61,7 +61,9 @@ def refund_subscription(
 
 def create_dev_app(runtime: DevRuntime) -> FastAPI:
     app = create_app(runtime)
-    app.include_router(router)
+    for dev_router in (router, consent_router, runs_router):
+        app.include_router(dev_router)
+    app.mount(ACTIVITY_PROVIDER_PATH, create_provider_app(runtime.activity_provider))
     app.add_middleware(
         CORSMiddleware, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"]
     )

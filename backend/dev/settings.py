@@ -1,11 +1,14 @@
-from pydantic import SecretStr
+from pydantic import HttpUrl, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from dev.keys import DevKeys
+from tests.fakes.activity_provider import CLIENT_ID, CLIENT_SECRET, SUBSCRIPTION_ID
+from twelveout.activity.settings import ActivitySettings
 from twelveout.database import parse_database_url
 from twelveout.settings import Settings
 
 LOOPBACK = "127.0.0.1"
+ACTIVITY_PROVIDER_PATH = "/dev/activity-provider"
 
 
 class DevSettings(BaseSettings):
@@ -27,12 +30,13 @@ class DevSettings(BaseSettings):
 
 
 def create_settings(dev_settings: DevSettings, keys: DevKeys) -> Settings:
+    public_url = f"http://{dev_settings.dev_host}:{dev_settings.api_port}"
     return Settings(
         database_url=SecretStr(dev_settings.database_url),
         redis_url=SecretStr(dev_settings.redis_url),
         # Stacks with different databases share no queue, rate limit or channel.
         redis_namespace=str(parse_database_url(dev_settings.database_url).database),
-        public_url=f"http://{dev_settings.dev_host}:{dev_settings.api_port}",
+        public_url=public_url,
         session_secret=SecretStr(keys.session_secret),
         token_encryption_key=SecretStr(keys.token_encryption_key),
         apple_client_id="dev-apple-client",
@@ -51,5 +55,15 @@ def create_settings(dev_settings: DevSettings, keys: DevKeys) -> Settings:
         smtp_username=None,
         smtp_password=None,
         mail_sender="Twelve Out <no-reply@twelveout.example>",
+        activity=ActivitySettings(
+            display_name="Test Tracker",
+            oauth_url=HttpUrl(f"{public_url}{ACTIVITY_PROVIDER_PATH}/oauth"),
+            api_url=HttpUrl(f"{public_url}{ACTIVITY_PROVIDER_PATH}/api/v3"),
+            client_id=CLIENT_ID,
+            client_secret=SecretStr(CLIENT_SECRET),
+            verify_token=SecretStr("dev-verify-token"),
+            subscription_id=SUBSCRIPTION_ID,
+            max_athlete_events_per_hour=100_000,
+        ),
         sign_in_rate_limit="100000/minute",
     )

@@ -13,11 +13,13 @@ from dev.prepare import check_redis, delete_redis_keys, drop_database, prepare_d
 from dev.runtime import DevRuntime
 from dev.services import run_services
 from dev.settings import LOOPBACK, DevSettings, create_settings
+from tests.support.athlete import Athlete
 from tests.support.device import sign_in
 from tests.support.mailbox import Mailbox
-from tests.support.network import RedisProxy, find_free_port
+from tests.support.network import RedisProxy, find_free_port, serve_app
 from tests.support.waiting import wait_until
 from twelveout.tables import metadata
+from twelveout.tasks import create_worker
 
 
 @pytest.fixture(scope="session")
@@ -35,6 +37,7 @@ def dev_settings():
     yield DevSettings(
         database_url=database_url,
         dev_host=LOOPBACK,
+        api_port=find_free_port(),
         s3_port=find_free_port(),
         smtp_port=find_free_port(),
     )
@@ -72,6 +75,12 @@ def runtime(shared_runtime, dev_settings):
     delete_redis_keys(dev_settings.redis_url, shared_runtime.settings.redis_namespace)
 
 
+@pytest.fixture(scope="session")
+def celery(shared_runtime):
+    """The worker's app. Its tasks can be registered only once."""
+    return create_worker(shared_runtime)
+
+
 @pytest.fixture
 def start_api():
     """Return a function that starts the equivalent of one API process on a runtime."""
@@ -107,6 +116,25 @@ def second_device(client):
 def other_device(client):
     """A device signed in to account B."""
     return sign_in(client, "runner-b", email="b@example.com")
+
+
+@pytest.fixture(scope="module")
+def activity_server(shared_runtime, dev_settings):
+    """Serves the development app, and so the fake activity service, at the settings' address."""
+    with serve_app(create_dev_app(shared_runtime), dev_settings.api_port) as url:
+        yield url
+
+
+@pytest.fixture
+def athlete(runtime, client, activity_server):
+    """The athlete of account A, not yet connected."""
+    return Athlete(runtime, client, "runner-a")
+
+
+@pytest.fixture
+def other_athlete(runtime, client, activity_server):
+    """The athlete of account B, not yet connected."""
+    return Athlete(runtime, client, "runner-b")
 
 
 @pytest.fixture

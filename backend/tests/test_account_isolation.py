@@ -4,8 +4,15 @@ from uuid import UUID, uuid4
 
 import pytest
 
+from tests.support.athlete import post_connection, start_authorization
 from tests.support.device import get_error
-from tests.support.factories import LATER, create_one_of_each, create_run, edit_change
+from tests.support.factories import (
+    LATER,
+    create_one_of_each,
+    create_receipt,
+    create_run,
+    edit_change,
+)
 from tests.support.inspection import list_files
 from tests.support.jobs import run_due_jobs
 from twelveout.app import define_api
@@ -81,3 +88,44 @@ def test_change_notifies_no_other_account(client, device, other_device):
         socket.receive_json()
 
         assert not other_account_changed.is_set()
+
+
+@pytest.fixture
+def grant_pro(device, other_device):
+    device.submit_receipt(create_receipt(originalTransactionId="a"))
+    other_device.submit_receipt(create_receipt(originalTransactionId="b"))
+
+
+@pytest.mark.usefixtures("grant_pro")
+def test_foreign_authorization_url_links_no_athlete(device, other_device, athlete):
+    start_authorization(device)
+    callback = athlete.approve(start_authorization(other_device))
+
+    response = post_connection(device, callback)
+
+    assert get_error(response) == (422, "authorization_invalid")
+    assert device.pull_records("connection") == other_device.pull_records("connection") == []
+
+
+@pytest.mark.usefixtures("grant_pro")
+def test_event_with_a_foreign_activity_imports_nothing(
+    device, other_device, athlete, other_athlete
+):
+    athlete.connect(device)
+    other_athlete.connect(other_device)
+
+    other_athlete.deliver_event(other_athlete.create_event(athlete.save_activity()))
+
+    assert device.pull_records("run") == other_device.pull_records("run") == []
+
+
+@pytest.mark.usefixtures("grant_pro")
+def test_foreign_link_can_be_neither_read_nor_removed(device, other_device, athlete):
+    athlete.connect(device)
+
+    summary_response = other_device.request("GET", "/activity/summary")
+    other_device.request("DELETE", "/activity/connection").raise_for_status()
+    athlete.log_activity()
+
+    assert get_error(summary_response) == (404, "not_found")
+    assert (len(device.pull_records("run")), other_device.pull_records("run")) == (1, [])

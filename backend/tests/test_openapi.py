@@ -4,10 +4,9 @@ from hypothesis import HealthCheck, settings
 from schemathesis.checks import not_a_server_error
 from schemathesis.specs.openapi.checks import response_schema_conformance
 
-from dev.app import create_dev_app
 from dev.openapi import OPENAPI_PATH, render_openapi
 from tests.support.device import sign_in
-from tests.support.network import serve_app
+from tests.support.factories import create_receipt
 
 schema = schemathesis.openapi.from_path(OPENAPI_PATH)
 
@@ -23,9 +22,11 @@ def test_validation_error_does_not_echo_the_request(client):
 
 
 @pytest.fixture
-def server_url(runtime):
-    with serve_app(create_dev_app(runtime)) as url:
-        yield url
+def device(device, athlete):
+    """Has Pro and a linked athlete, so that generated requests pass those checks."""
+    device.submit_receipt(create_receipt())
+    athlete.connect(device)
+    return device
 
 
 @schema.parametrize()
@@ -36,11 +37,11 @@ def server_url(runtime):
     deadline=None,
     suppress_health_check=list(HealthCheck),
 )
-def test_generated_request_gets_a_documented_response(case, client, server_url):
+def test_generated_request_gets_a_documented_response(case, client, activity_server):
     # A new session each time, since some operations revoke it.
     device = sign_in(client, "runner")
     case.call_and_validate(
-        base_url=server_url,
+        base_url=activity_server,
         headers={"Authorization": f"Bearer {device.session_token}"},
         allow_redirects=False,
         checks=[not_a_server_error, response_schema_conformance],

@@ -9,16 +9,21 @@ from pydantic import SecretStr, ValidationError
 
 from dev.identity import LocalJwksClient
 from dev.keys import generate_keys
+from tests.fakes.activity_provider import CLIENT_SECRET
 from tests.support.device import Device, create_sign_in_body, get_error
 from tests.support.factories import create_receipt
+from twelveout.activity.settings import ActivitySettings
 from twelveout.app import create_app
 from twelveout.production import create_production_runtime
+from twelveout.settings import Settings
 
 
 @pytest.fixture
 def environment(runtime, monkeypatch):
     """Set the variables of a complete configuration, which points at the test services."""
-    for name, value in runtime.settings:
+    values = dict(runtime.settings)
+    values |= {f"activity_{name}": value for name, value in values.pop("activity")}
+    for name, value in values.items():
         if isinstance(value, SecretStr):
             value = value.get_secret_value()
         elif isinstance(value, list):
@@ -68,7 +73,9 @@ def test_placeholder_secret_stops_start_up_without_being_printed(environment, mo
     assert "change-me" not in str(error.value)
 
 
-@pytest.mark.parametrize("path", ["/dev/identity-tokens", "/dev/billing/refund"])
+@pytest.mark.parametrize(
+    "path", ["/dev/identity-tokens", "/dev/billing/refund", "/dev/activity/runs"]
+)
 def test_dev_routes_do_not_exist(production_client, path):
     assert production_client.post(path).status_code == 404
 
@@ -90,3 +97,23 @@ def test_fake_receipt_is_refused(device, production_client):
         422,
         "receipt_rejected",
     )
+
+
+def test_activity_service_is_read_from_the_environment(environment, runtime):
+    assert Settings().activity == runtime.settings.activity
+
+
+def test_activity_service_has_no_default(environment, monkeypatch):
+    for name in ActivitySettings.model_fields:
+        monkeypatch.setenv(f"ACTIVITY_{name.upper()}", "")
+
+    assert Settings().activity is None
+
+
+def test_incomplete_activity_service_stops_start_up(environment, monkeypatch):
+    monkeypatch.delenv("ACTIVITY_API_URL")
+
+    with pytest.raises(ValidationError, match=r"activity\.api_url") as error:
+        create_production_runtime()
+
+    assert CLIENT_SECRET not in str(error.value)

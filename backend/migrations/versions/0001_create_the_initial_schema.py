@@ -281,7 +281,7 @@ def upgrade() -> None:
         sa.Column("weekly_km_source", sa.Text(), nullable=False),
         sa.Column("notify_monday", sa.Boolean(), nullable=False),
         sa.Column("timezone", sa.Text(), nullable=False),
-        sa.Column("plan_start_date", sa.Date(), nullable=True),
+        sa.Column("plan_start_date", sa.Date(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),

@@ -13,4 +13,5 @@ class Adapters:
     apple_jwks_client: PyJWKClient
     google_jwks_client: PyJWKClient
     apple_http_client: httpx2.Client
+    activity_http_client: httpx2.Client
     receipt_verifier: ReceiptVerifier

@@ -5,6 +5,7 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 
 from twelveout.account.router import router as account_router
+from twelveout.activity.router import router as activity_router
 from twelveout.auth.router import router as auth_router
 from twelveout.billing.router import router as billing_router
 from twelveout.errors import add_error_handlers
@@ -21,6 +22,7 @@ ROUTERS = (
     auth_router,
     sync_router,
     billing_router,
+    activity_router,
     account_router,
     websocket_router,
 )

@@ -2,9 +2,20 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from sqlalchemy import URL, DateTime, Double, Engine, ForeignKey, MetaData, Text, make_url
+from sqlalchemy import (
+    URL,
+    DateTime,
+    Double,
+    Engine,
+    ForeignKey,
+    MetaData,
+    Text,
+    func,
+    make_url,
+    select,
+)
 from sqlalchemy import create_engine as create_sqlalchemy_engine
-from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
+from sqlalchemy.orm import DeclarativeBase, Session, mapped_column, registry
 
 # Requests and WebSockets each have a share of the pool and wait for it without holding a thread.
 # Otherwise the thread pool and the connection pool deadlock under load.
@@ -43,3 +54,8 @@ def create_engine(database_url: str) -> Engine:
         hide_parameters=True,
         connect_args={"connect_timeout": 5},
     )
+
+
+def acquire_advisory_lock(session: Session, key: str) -> None:
+    """Wait until no other transaction holds key, and hold it until this one ends."""
+    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))

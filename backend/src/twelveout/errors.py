@@ -17,9 +17,12 @@ logger = structlog.get_logger()
 ErrorCode = Literal[
     "unauthorized",
     "account_deleted",
+    "pro_required",
     "not_found",
     "cursor_invalid",
     "invalid_request",
+    "authorization_invalid",
+    "scope_missing",
     "receipt_rejected",
     "record_limit_exceeded",
     "rate_limited",
@@ -52,6 +55,11 @@ class AccountDeletedError(ApiError):
         super().__init__("The account was deleted.")
 
 
+class ProRequiredError(ApiError):
+    status_code = 403
+    code = "pro_required"
+
+
 class NotFoundError(ApiError):
     status_code = 404
     code = "not_found"
@@ -65,6 +73,16 @@ class CursorInvalidError(ApiError):
 class InvalidRequestError(ApiError):
     status_code = 422
     code = "invalid_request"
+
+
+class AuthorizationInvalidError(ApiError):
+    status_code = 422
+    code = "authorization_invalid"
+
+
+class ScopeMissingError(ApiError):
+    status_code = 422
+    code = "scope_missing"
 
 
 class ReceiptRejectedError(ApiError):

@@ -9,6 +9,8 @@ from twelveout.settings import Settings
 APPLE_JWKS_URL = "https://appleid.apple.com/auth/keys"
 GOOGLE_JWKS_URL = "https://www.googleapis.com/oauth2/v3/certs"
 HTTP_TIMEOUT_S = 5
+# A page of 200 activities is slow to produce.
+ACTIVITY_TIMEOUT_S = 10
 
 
 def create_production_runtime() -> Runtime:
@@ -17,6 +19,7 @@ def create_production_runtime() -> Runtime:
         apple_jwks_client=PyJWKClient(APPLE_JWKS_URL, timeout=HTTP_TIMEOUT_S),
         google_jwks_client=PyJWKClient(GOOGLE_JWKS_URL, timeout=HTTP_TIMEOUT_S),
         apple_http_client=httpx2.Client(timeout=HTTP_TIMEOUT_S),
+        activity_http_client=httpx2.Client(timeout=ACTIVITY_TIMEOUT_S),
         receipt_verifier=RejectingReceiptVerifier(),
     )
     return Runtime(Settings(), adapters)

@@ -7,6 +7,8 @@ from limits import parse
 from pydantic import Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
+from twelveout.activity.settings import ActivitySettings
+
 
 class DatabaseSettings(BaseSettings):
     """The subset that migrations need."""
@@ -17,6 +19,9 @@ class DatabaseSettings(BaseSettings):
 
 
 class Settings(DatabaseSettings):
+    # ACTIVITY_CLIENT_ID sets activity.client_id.
+    model_config = SettingsConfigDict(env_nested_delimiter="_", env_nested_max_split=1)
+
     redis_url: SecretStr
     redis_namespace: str = "twelveout"
     public_url: str
@@ -42,6 +47,8 @@ class Settings(DatabaseSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
     mail_sender: str
+
+    activity: ActivitySettings | None = None
 
     sign_in_rate_limit: str = "60/minute"
     export_rate_limit: str = "10/hour"

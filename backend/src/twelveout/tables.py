@@ -1,6 +1,7 @@
 """The metadata of all tables. Importing a models module registers its tables."""
 
 import twelveout.account.models
+import twelveout.activity.models
 import twelveout.auth.models
 import twelveout.billing.models
 import twelveout.jobs.models

@@ -10,6 +10,13 @@ from celery.signals import setup_logging
 
 from twelveout.account.deletion import CLEAN_UP_ACCOUNT, MAIL_DELETION_NOTICE
 from twelveout.account.exports import BUILD_EXPORT, MAIL_EXPORT_LINK, delete_expired_exports
+from twelveout.activity.tasks import (
+    IMPORT_ACTIVITY,
+    RECONCILE_ACTIVITIES,
+    VERIFY_DEAUTHORIZATION,
+    enqueue_due_reconciliations,
+)
+from twelveout.activity.tokens import REVOKE_ACTIVITY_TOKEN
 from twelveout.auth.apple import REVOKE_APPLE_TOKEN
 from twelveout.auth.service import delete_expired_credentials
 from twelveout.billing.service import verify_due_subscriptions
@@ -24,11 +31,16 @@ JOB_TYPES = {
         CLEAN_UP_ACCOUNT,
         REVOKE_APPLE_TOKEN,
         MAIL_DELETION_NOTICE,
+        IMPORT_ACTIVITY,
+        RECONCILE_ACTIVITIES,
+        VERIFY_DEAUTHORIZATION,
+        REVOKE_ACTIVITY_TOKEN,
     )
 }
 
 PERIODIC_TASKS: dict[Callable[[Runtime], None], timedelta] = {
     requeue_jobs: timedelta(seconds=10),
+    enqueue_due_reconciliations: timedelta(seconds=15),
     verify_due_subscriptions: timedelta(minutes=1),
     delete_expired_exports: timedelta(minutes=15),
     delete_expired_credentials: timedelta(hours=1),

@@ -5,21 +5,25 @@ from uuid import UUID
 import pytest
 from celery.contrib.testing.worker import start_worker
 
+from tests.support.athlete import start_authorization
 from tests.support.device import get_error, sign_in
 from tests.support.factories import create_one_of_each, create_receipt
 from tests.support.inspection import dump_tables, is_waiting_for_lock, list_files
 from tests.support.jobs import list_jobs, retry_jobs, run_due_jobs
 from tests.support.waiting import wait_until
 from twelveout.jobs.service import run_job
-from twelveout.tasks import JOB_TYPES, create_worker
+from twelveout.tasks import JOB_TYPES
 
 
 @pytest.fixture
-def device(client, runtime, mailbox):
+def device(client, runtime, mailbox, athlete):
     """An Apple account with every kind of data."""
     device = sign_in(client, "runner-a", "apple", "a@example.com")
     device.push(*create_one_of_each())
     device.submit_receipt(create_receipt()).raise_for_status()
+    athlete.save_activity()
+    athlete.connect(device)
+    start_authorization(device)
     device.request_export()
     run_due_jobs(runtime)
     assert list_files(runtime, device.account_id)
@@ -71,6 +75,26 @@ def test_apple_token_is_revoked(runtime, device):
     assert refresh_token in runtime.identity_provider.revoked_tokens
 
 
+def test_activity_token_is_revoked_after_an_outage(runtime, device, athlete):
+    athlete.provider.set_failure(503)
+    device.delete_account()
+    run_due_jobs(runtime)
+
+    athlete.provider.set_failure(None)
+    retry_jobs(runtime)
+
+    assert athlete.provider.find_grant(athlete.id) is None
+
+
+def test_pending_activity_event_leaves_nothing(runtime, device, athlete):
+    athlete.post_event(athlete.create_event(athlete.save_activity(days_ago=2)))
+
+    device.delete_account()
+    run_due_jobs(runtime)
+
+    assert_only_tombstone_remains(runtime, device)
+
+
 def test_confirmation_is_mailed_once_despite_a_storage_outage(
     runtime, device, mailbox, simulate_storage_outage
 ):
@@ -98,13 +122,12 @@ def test_clean_up_finishes_after_mail_and_storage_outages(
 
 
 def test_worker_finishes_a_clean_up_whose_task_was_lost(
-    runtime, device, proxied_client, redis_proxy
+    runtime, device, proxied_client, redis_proxy, celery
 ):
     device.client = proxied_client
     redis_proxy.is_available = False
     device.delete_account()
 
-    celery = create_worker(runtime)
     with start_worker(celery, perform_ping_check=False):
         celery.send_task(celery.conf.beat_schedule["requeue_jobs"]["task"])
         wait_until(lambda: not list_jobs(runtime))

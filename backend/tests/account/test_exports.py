@@ -16,6 +16,7 @@ from tests.support.factories import (
     create_forecast,
     create_imported_run,
     create_one_of_each,
+    create_receipt,
     create_run,
 )
 from tests.support.inspection import list_files
@@ -146,3 +147,15 @@ def test_export_rate_is_limited(runtime, device, monkeypatch):
     device.request_export()
 
     assert get_error(device.request("POST", "/account/exports")) == (429, "rate_limited")
+
+
+def test_json_holds_the_athlete_id_and_its_runs_but_no_token(runtime, device, athlete):
+    device.submit_receipt(create_receipt())
+    activity = athlete.save_activity()
+    athlete.connect(device)
+
+    data = json.loads(export_file(runtime, device, "data.json"))
+
+    assert data["account"]["activityAthleteId"] == str(athlete.id)
+    assert [run["externalId"] for run in data["records"]["run"]] == [activity["id_str"]]
+    assert "token" not in json.dumps(data).lower()

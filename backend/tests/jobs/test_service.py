@@ -1,9 +1,12 @@
+from datetime import timedelta
+
 import pytest
 
 from tests.support.inspection import dump_tables
 from tests.support.jobs import list_jobs, retry_jobs, run_due_jobs
 from twelveout.account.models import AccountTombstone
-from twelveout.jobs.service import JobType, enqueue_job, run_job
+from twelveout.clock import get_current_time
+from twelveout.jobs.service import JobPostponedError, JobType, enqueue_job, run_job
 
 
 @pytest.fixture
@@ -85,3 +88,15 @@ def test_job_of_a_terminated_worker_stays_due(runtime, enqueue):
         run_job(runtime, job_types, job_id)
 
     assert [job.attempt_count for job in list_jobs(runtime)] == [0]
+
+
+def test_postponed_job_keeps_its_attempts(runtime, enqueue):
+    run_at = get_current_time() + timedelta(hours=1)
+
+    def postpone(_runtime, _session, value):
+        raise JobPostponedError(run_at)
+
+    job_types, job_id = enqueue(postpone, max_attempts=1)
+    run_job(runtime, job_types, job_id)
+
+    assert [(job.run_at, job.attempt_count) for job in list_jobs(runtime)] == [(run_at, 0)]

@@ -17,9 +17,9 @@ def find_free_port():
 
 
 @contextmanager
-def serve_app(app):
+def serve_app(app, port=None):
     """Serve app over HTTP from a thread, and yield its URL."""
-    port = find_free_port()
+    port = port or find_free_port()
     server = uvicorn.Server(uvicorn.Config(app, host=LOOPBACK, port=port, log_config=None))
     thread = threading.Thread(target=server.run, daemon=True)
     thread.start()

@@ -9,6 +9,8 @@ from zipfile import ZIP_DEFLATED, ZipFile
 from sqlalchemy.orm import Session
 
 from twelveout.account.models import Account
+from twelveout.activity.links import find_link
+from twelveout.activity.models import ActivityLink
 from twelveout.sync.record_types import RECORD_TYPES
 from twelveout.sync.records import Forecast, Record, Run
 from twelveout.sync.store import list_records
@@ -26,7 +28,13 @@ def build_archive(session: Session, account: Account) -> bytes:
         ]
         for schema, record_type in RECORD_TYPES.items()
     }
-    account_fields = {"id": str(account.id), "provider": account.provider, "email": account.email}
+    link = find_link(session, ActivityLink.account_id == account.id)
+    account_fields = {
+        "id": str(account.id),
+        "provider": account.provider,
+        "email": account.email,
+        "activityAthleteId": str(link.athlete_id) if link else None,
+    }
 
     buffer = io.BytesIO()
     with ZipFile(buffer, "w", ZIP_DEFLATED) as archive:

@@ -4,6 +4,7 @@ from sqlalchemy.orm import Session
 
 from twelveout.account.exports import get_file_prefix
 from twelveout.account.models import AccountTombstone
+from twelveout.activity.links import revoke_link
 from twelveout.auth.apple import REVOKE_APPLE_TOKEN
 from twelveout.jobs.service import JobType, cancel_jobs, enqueue_job
 from twelveout.mail.service import MAX_MAIL_ATTEMPTS, send_mail
@@ -21,6 +22,7 @@ def erase_account(session: Session, account_id: UUID) -> None:
     enqueue_job(session, CLEAN_UP_ACCOUNT, {"account_id": str(account_id)})
     if account.encrypted_apple_token:
         enqueue_job(session, REVOKE_APPLE_TOKEN, {"encrypted_token": account.encrypted_apple_token})
+    revoke_link(session, account_id)
     if account.email:
         enqueue_job(session, MAIL_DELETION_NOTICE, {"recipient": account.email})
     session.delete(account)

@@ -2,12 +2,13 @@ from datetime import timedelta
 from uuid import UUID
 
 import structlog
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from twelveout.billing.models import Subscription
 from twelveout.billing.verifier import VerifiedPurchase
 from twelveout.clock import get_current_time
+from twelveout.database import acquire_advisory_lock
 from twelveout.errors import AccountDeletedError, ReceiptRejectedError, ServiceUnavailableError
 from twelveout.runtime import Runtime
 from twelveout.sync.records import Entitlement
@@ -77,7 +78,7 @@ def verify_due_subscriptions(runtime: Runtime) -> None:
 
 def _lock_subscription(session: Session, transaction_id: str) -> Subscription | None:
     # An advisory lock, because the row may not exist yet.
-    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(transaction_id, 0))))
+    acquire_advisory_lock(session, f"subscription:{transaction_id}")
     return session.get(Subscription, transaction_id)
 
 

@@ -10,6 +10,8 @@ from twelveout.sync.records import Run
 RECENT_PERIOD = timedelta(days=90)
 MIN_BASELINE_DISTANCE_M = 3000
 RACE_PREFERENCE_FACTOR = 1.01
+# Keeps a race that is exactly 1% slower within the limit after rounding.
+RANKING_TOLERANCE_S = 1e-6
 
 MIN_RUN_DISTANCE_M = 1000
 MAX_RUN_DISTANCE_M = 50_000
@@ -73,7 +75,9 @@ def _find_best_run(runs: Sequence[DistinctRun]) -> DistinctRun | None:
             run.record.id,
         ),
     )
-    race_limit_s = RACE_PREFERENCE_FACTOR * _compute_ranking_time(ranked_runs[0])
+    race_limit_s = (
+        RACE_PREFERENCE_FACTOR * _compute_ranking_time(ranked_runs[0]) + RANKING_TOLERANCE_S
+    )
     races = (run for run in ranked_runs if run.kind == "race")
     return next(
         (run for run in races if _compute_ranking_time(run) <= race_limit_s), ranked_runs[0]

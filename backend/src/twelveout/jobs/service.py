@@ -2,7 +2,7 @@
 
 from collections.abc import Callable, Mapping
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID, uuid4
 
@@ -19,6 +19,14 @@ logger = structlog.get_logger()
 FIRST_RETRY_DELAY_S = 5
 MAX_RETRY_DELAY_S = 3600
 REQUEUE_BATCH_SIZE = 1000
+
+
+class JobPostponedError(Exception):
+    """Makes a job run again at run_at, without counting an attempt."""
+
+    def __init__(self, run_at: datetime) -> None:
+        super().__init__(f"The job is postponed until {run_at}.")
+        self.run_at = run_at
 
 
 @dataclass(frozen=True)
@@ -59,6 +67,9 @@ def run_job(runtime: Runtime, job_types: Mapping[str, JobType], job_id: UUID) ->
         try:
             with session.begin_nested():
                 job_type.run(runtime, session, **job.arguments)
+        except JobPostponedError as error:
+            logger.warning("job_postponed", job=job.name, run_at=error.run_at.isoformat())
+            job.run_at = error.run_at
         except Exception:
             logger.exception("job_failed", job=job.name, attempt=job.attempt_count + 1)
             _record_failure(runtime, session, job_type, job)

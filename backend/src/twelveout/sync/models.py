@@ -33,7 +33,7 @@ class UserRow(RecordRow):
     weekly_km_source: Mapped[str]
     notify_monday: Mapped[bool]
     timezone: Mapped[str]
-    plan_start_date: Mapped[date | None]
+    plan_start_date: Mapped[date]
     created_at: Mapped[datetime]
 
 

@@ -19,6 +19,7 @@ def _validate_timezone(name: str) -> str:
 
 DistanceKey = Literal["5k", "10k", "half", "marathon"]
 RunKind = Literal["race", "hard", "easy"]
+ConnectionStatus = Literal["connected", "denied", "revoked", "error"]
 Plan = Literal["yearly", "weekly"]
 ForecastTrigger = Literal[
     "onboarding",
@@ -50,7 +51,7 @@ class User(Record):
     weekly_km_source: Literal["manual", "auto"]
     notify_monday: bool
     timezone: Annotated[Identifier, AfterValidator(_validate_timezone)]
-    plan_start_date: CalendarDate | None
+    plan_start_date: CalendarDate
     created_at: Timestamp
 
 
@@ -113,7 +114,7 @@ class Scenario(Record):
 
 class Connection(Record):
     kind: Literal["health", "activity"]
-    status: Literal["connected", "denied", "revoked", "error"]
+    status: ConnectionStatus
     last_sync_at: Timestamp | None
 
 
