@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { colors, radii, sizes, spacing, toneBackgrounds, type TextColor } from '../theme';
+import { colors, radii, sizes, spacing, type TextColor } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
   },
   primary: { backgroundColor: colors.primary },
   secondary: { borderWidth: 1, borderColor: colors.border },
-  destructive: toneBackgrounds.error,
+  destructive: { borderWidth: 1, borderColor: colors.error },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },
 });
