@@ -14,6 +14,7 @@ import { disconnectHealth, type HealthImportOutcome } from '../../store/health/t
 import { sizes, spacing } from '../../theme';
 import { HealthImportNotice } from '../health/HealthImportNotice';
 import { ImportedMileageOffer } from './ImportedMileageOffer';
+import { RowNotice } from './RowNotice';
 
 const STATUSES = {
   off: { text: 'Not connected', color: 'textSecondary' },
@@ -67,13 +68,13 @@ export function HealthRow(): ReactElement {
         />
       </SettingsRow>
       {outcome && (
-        <View style={styles.notice}>
+        <RowNotice>
           <HealthImportNotice
             outcome={outcome}
             onEnterRun={() => navigation.navigate('RunForm')}
             onDismiss={() => setOutcome(null)}
           />
-        </View>
+        </RowNotice>
       )}
       {isEnabled && (
         <View style={styles.importLink}>
@@ -91,7 +92,6 @@ export function HealthRow(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingBottom: spacing.lg },
   importLink: {
     alignItems: 'flex-start',
     marginTop: -spacing.md,

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { SettingsRow } from '../../components/SettingsRow';
 import { Toggle } from '../../components/Toggle';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { selectMondayReportStatus } from '../../store/notifications/selectors';
 import { disableMondayReport } from '../../store/notifications/thunks';
-import { spacing } from '../../theme';
 import { NotificationsBlockedNotice } from './NotificationsBlockedNotice';
+import { RowNotice } from './RowNotice';
 import { useMondayReport } from './useMondayReport';
 
 export function MondayReportRow(): ReactElement {
@@ -32,12 +31,10 @@ export function MondayReportRow(): ReactElement {
         />
       </SettingsRow>
       {isRefused && status !== 'on' && (
-        <View style={styles.notice}>
+        <RowNotice>
           <NotificationsBlockedNotice />
-        </View>
+        </RowNotice>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({ notice: { paddingBottom: spacing.lg } });
