@@ -4,7 +4,7 @@ import type { Api } from '../api/client';
 import type { PullPage } from '../api/sync';
 import { clearDatabase } from '../database/database';
 import { readDeviceState, writeDeviceState } from '../database/deviceState';
-import { deleteLocalSettings } from '../database/syncRecords';
+import { deleteLocalSettings, resetSyncState } from '../database/syncRecords';
 import { fetchPages, storePage } from './pull';
 
 export async function fetchAccountData(api: Api): Promise<PullPage[]> {
@@ -23,8 +23,14 @@ export async function joinAccount(
   pages: PullPage[],
 ): Promise<void> {
   const { ownerUserId } = await readDeviceState(connection);
-  if (ownerUserId !== null) await clearDatabase(connection);
-  if (user) await deleteLocalSettings(connection);
+  if (ownerUserId === account.id) {
+    // The server may have lost records with the session. The pages dequeue those that it has.
+    await resetSyncState(connection);
+  } else if (ownerUserId !== null) {
+    await clearDatabase(connection);
+  } else if (user) {
+    await deleteLocalSettings(connection);
+  }
   for (const page of pages) await storePage(connection, page);
   await writeDeviceState(connection, { ownerUserId: account.id });
 }

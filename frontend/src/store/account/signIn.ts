@@ -41,12 +41,10 @@ export function completeSignIn(
   response: SignInResponse,
   signal?: AbortSignal,
 ): AppThunk<Promise<'signedIn' | 'cancelled' | RequestFailure>> {
-  return async (dispatch, getState, { adapters }) => {
+  return async (dispatch, _getState, { adapters }) => {
     const session = sessionSchema.parse(response);
-    const isSameOwner = selectOwnerUserId(getState()) === session.account.id;
     try {
-      const api = createApi(adapters.network, session.sessionToken);
-      const pages = isSameOwner ? null : await fetchAccountData(api);
+      const pages = await fetchAccountData(createApi(adapters.network, session.sessionToken));
       if (signal?.aborted) {
         void dispatch(revokeSession(session));
         return 'cancelled';
@@ -54,14 +52,12 @@ export function completeSignIn(
       // The session is written first: it stays unused until its account is the owner.
       await dispatch(writeSession(session));
       dispatch(sessionChanged(session));
-      if (pages) {
-        await dispatch(
-          updateDatabase((connection) => {
-            dispatch(ownerChanging());
-            return joinAccount(connection, response, pages);
-          }),
-        );
-      }
+      await dispatch(
+        updateDatabase((connection) => {
+          dispatch(ownerChanging());
+          return joinAccount(connection, response, pages);
+        }),
+      );
       return 'signedIn';
     } catch (error) {
       return dispatch(classifyFailure(error));
