@@ -1,0 +1,88 @@
+import {
+  createSignedInDevice,
+  createSecondDevice,
+  createSignedOutDevice,
+  getSnapshot,
+  signIn,
+  syncInOrder,
+} from '../../test/server/device';
+import { selectIsPro, selectSubscription } from '../store/billing/selectors';
+import { purchasePlan, restorePurchases } from '../store/billing/thunks';
+import { refreshApp } from '../store/lifecycle';
+
+const RECEIPT_ROUTE = 'POST /billing/receipts';
+
+async function createSubscriber() {
+  const device = await createSignedInDevice();
+  await device.store.dispatch(purchasePlan('weekly'));
+  await syncInOrder(device);
+  device.server.requestedRoutes.length = 0;
+  return device;
+}
+
+test('a purchase made without an account follows it to a second device', async () => {
+  const { store, server } = await createSignedOutDevice();
+  await store.dispatch(purchasePlan('yearly'));
+  await signIn(store);
+
+  const second = await createSecondDevice(server);
+
+  expect(selectIsPro(second.store.getState())).toBe(true);
+});
+
+test('Pro never lapses while the receipt is submitted', async () => {
+  const device = await createSignedInDevice();
+  await device.store.dispatch(purchasePlan('yearly'));
+  const proStates = new Set<boolean>();
+  device.store.subscribe(() => proStates.add(selectIsPro(device.store.getState())));
+
+  await syncInOrder(device);
+
+  expect(getSnapshot(device).entitlement?.pro).toBe(true);
+  expect([...proStates]).toEqual([true]);
+});
+
+test('an accepted receipt is submitted once', async () => {
+  const device = await createSubscriber();
+  await syncInOrder(device);
+  expect(device.server.requestedRoutes).not.toContain(RECEIPT_ROUTE);
+});
+
+test('Restore submits it again', async () => {
+  const device = await createSubscriber();
+  await device.store.dispatch(restorePurchases());
+  await syncInOrder(device);
+  expect(device.server.requestedRoutes).toContain(RECEIPT_ROUTE);
+});
+
+test("a renewal extends the server's Entitlement", async () => {
+  const device = await createSubscriber();
+  device.adapters.billing.renewSubscription();
+  await device.store.dispatch(refreshApp());
+  await syncInOrder(device);
+  expect(getSnapshot(device).entitlement?.expiresAt).toBe('2027-03-17T08:12:00.000Z');
+});
+
+test('an expired receipt ends Pro on every device', async () => {
+  const first = await createSubscriber();
+  const second = await createSecondDevice(first.server);
+  first.adapters.billing.expireSubscription();
+  await first.store.dispatch(refreshApp());
+
+  await syncInOrder(first, second);
+
+  expect(selectSubscription(second.store.getState()).status).toBe('lapsed');
+});
+
+test.each([
+  ['a rejected receipt ends Pro', 422, 'receipt_rejected', false],
+  ['an unavailable verifier leaves Pro on', 503, 'service_unavailable', true],
+] as const)('%s', async (_, status, code, expected) => {
+  const device = await createSignedInDevice();
+  await device.store.dispatch(purchasePlan('yearly'));
+  device.server.failOnce(RECEIPT_ROUTE, status, code);
+
+  await syncInOrder(device);
+
+  expect(selectIsPro(device.store.getState())).toBe(expected);
+});
