@@ -1,0 +1,3 @@
+export default function stopIntegrationBackend() {
+  return globalThis.integrationBackend.stop();
+}
