@@ -52,7 +52,11 @@ async function queryRuns(
 
 /** Like every run query here, the result includes tombstones. */
 export function readAllRuns(connection: SqlConnection): Promise<Run[]> {
-  return queryRuns(connection, `SELECT body FROM records WHERE type = 'run'`, []);
+  return queryRuns(
+    connection,
+    `SELECT body FROM records WHERE type = 'run' ORDER BY occurred_at`,
+    [],
+  );
 }
 
 export function readRunsById(connection: SqlConnection, runIds: string[]): Promise<Run[]> {

@@ -46,19 +46,19 @@ export function filterPreferredRuns(runs: DistinctRun[], today: LocalDate): Dist
 
 /** Returns the fastest run, or the fastest race within 1% of it. The newer run wins a tie. */
 export function findBestRun(runs: DistinctRun[]): DistinctRun | undefined {
-  const rankedRuns = runs
-    .map((run) => ({ run, timeS: computeRankingTime(run) }))
+  const timedRuns = runs.map((run) => ({ run, timeS: computeRankingTime(run) }));
+  const fastestS = timedRuns.reduce((lowestS, { timeS }) => Math.min(lowestS, timeS), Infinity);
+  const raceLimitS = RACE_PREFERENCE_FACTOR * fastestS + RANKING_TOLERANCE_S;
+  const closeRuns = timedRuns
+    .filter(({ timeS }) => timeS <= raceLimitS)
     .sort(
       (left, right) =>
         left.timeS - right.timeS ||
         compareStrings(right.run.startedAt, left.run.startedAt) ||
         compareStrings(left.run.id, right.run.id),
-    );
-  const [fastest] = rankedRuns;
-  if (!fastest) return undefined;
-  const raceLimitS = RACE_PREFERENCE_FACTOR * fastest.timeS + RANKING_TOLERANCE_S;
-  const closeRace = rankedRuns.find(({ run, timeS }) => run.kind === 'race' && timeS <= raceLimitS);
-  return (closeRace ?? fastest).run;
+    )
+    .map(({ run }) => run);
+  return closeRuns.find((run) => run.kind === 'race') ?? closeRuns[0];
 }
 
 export function findAutomaticBaseline(

@@ -74,6 +74,25 @@ function compareNewestFirst(left: RunOverride, right: RunOverride): number {
   return compareStrings(right.updatedAt, left.updatedAt) || compareStrings(left.runId, right.runId);
 }
 
+/** Lists each field: extending a spread of `run` makes deduplication several times slower in V8. */
+function createDistinctRun(run: Run, copyIds: string[], override: RunOverride | null): DistinctRun {
+  return {
+    id: run.id,
+    source: run.source,
+    externalId: run.externalId,
+    distanceM: run.distanceM,
+    durationS: run.durationS,
+    startedAt: run.startedAt,
+    localDate: run.localDate,
+    kind: override?.kind ?? run.kind,
+    updatedAt: run.updatedAt,
+    deletedAt: run.deletedAt,
+    copyIds,
+    isExcluded: override?.excluded ?? false,
+    override,
+  };
+}
+
 function resolveGroup(group: CopyGroup, overridesByRunId: Map<string, RunOverride>): DistinctRun {
   const [longest] = group;
   const minDistanceM = MIN_PREFERRED_DISTANCE_SHARE * longest.run.distanceM;
@@ -81,24 +100,19 @@ function resolveGroup(group: CopyGroup, overridesByRunId: Map<string, RunOverrid
     group.find((copy) => copy.run.source === 'activity' && copy.run.distanceM >= minDistanceM) ??
     longest;
   const copyIds = group.map((copy) => copy.run.id);
-  const [override] = copyIds
-    .flatMap((runId) => overridesByRunId.get(runId) ?? [])
+  const [override = null] = copyIds
+    .map((runId) => overridesByRunId.get(runId))
+    .filter((copyOverride) => copyOverride !== undefined)
     .sort(compareNewestFirst);
-  return {
-    ...run,
-    kind: override?.kind ?? run.kind,
-    copyIds,
-    isExcluded: override?.excluded ?? false,
-    override: override ?? null,
-  };
+  return createDistinctRun(run, copyIds, override);
 }
 
 /** A manual run is the official time, so it replaces at most one imported run that it matches. */
 function mergeManualRuns(manualRuns: Run[], importedRuns: DistinctRun[]): DistinctRun[] {
-  const importedRunsByDate = new Map<LocalDate, DistinctRun[]>();
-  for (const run of importedRuns) {
-    importedRunsByDate.set(run.localDate, [...(importedRunsByDate.get(run.localDate) ?? []), run]);
-  }
+  const importedRunsByDate = new Map<LocalDate, DistinctRun[]>(
+    manualRuns.map((run) => [run.localDate, []]),
+  );
+  for (const run of importedRuns) importedRunsByDate.get(run.localDate)?.push(run);
   const replacedRuns = new Set<DistinctRun>();
   const mergedRuns = manualRuns.sort(compareByDistanceThenId).map((run) => {
     const replacedRun = importedRunsByDate
@@ -110,8 +124,7 @@ function mergeManualRuns(manualRuns: Run[], importedRuns: DistinctRun[]): Distin
           isWithinTolerance(run.durationS, importedRun.durationS),
       );
     if (replacedRun) replacedRuns.add(replacedRun);
-    const copyIds = [run.id, ...(replacedRun?.copyIds ?? [])];
-    return { ...run, copyIds, isExcluded: false, override: null };
+    return createDistinctRun(run, [run.id, ...(replacedRun?.copyIds ?? [])], null);
   });
   return [...mergedRuns, ...importedRuns.filter((run) => !replacedRuns.has(run))];
 }
@@ -120,9 +133,12 @@ function mergeManualRuns(manualRuns: Run[], importedRuns: DistinctRun[]): Distin
 export function deduplicateRuns(runs: Run[], overrides: RunOverride[]): DistinctRun[] {
   const liveRuns = runs.filter((run) => run.deletedAt === null);
   const overridesByRunId = new Map(overrides.map((override) => [override.runId, override]));
-  const importedRuns = partitionByTime(liveRuns.filter((run) => run.source !== 'manual'))
-    .flatMap(groupCopies)
-    .map((group) => resolveGroup(group, overridesByRunId));
+  const importedRuns: DistinctRun[] = [];
+  for (const partition of partitionByTime(liveRuns.filter((run) => run.source !== 'manual'))) {
+    for (const group of groupCopies(partition)) {
+      importedRuns.push(resolveGroup(group, overridesByRunId));
+    }
+  }
   const manualRuns = liveRuns.filter((run) => run.source === 'manual');
   return mergeManualRuns(manualRuns, importedRuns).sort(
     (left, right) =>
