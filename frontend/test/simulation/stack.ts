@@ -9,7 +9,7 @@ declare global {
   var integrationBackend: BackendProcess;
 }
 
-const apiPort = Number(process.env.INTEGRATION_PORT ?? 18_200);
+const apiPort = Number(process.env.INTEGRATION_PORT ?? 18_090);
 
 export const BACKEND_ENVIRONMENT = createBackendEnvironment('integration', apiPort);
 export const API_URL = getApiUrl(BACKEND_ENVIRONMENT);
