@@ -1,4 +1,3 @@
-import pytest
 import schemathesis
 from hypothesis import HealthCheck, settings
 from schemathesis.checks import not_a_server_error
@@ -21,14 +20,6 @@ def test_validation_error_does_not_echo_the_request(client):
     assert response.json() == {"code": "invalid_request", "message": "body.nonce: Field required"}
 
 
-@pytest.fixture
-def device(device, athlete):
-    """Has Pro and a linked athlete, so that generated requests pass those checks."""
-    device.submit_receipt(create_receipt())
-    athlete.connect(device)
-    return device
-
-
 @schema.parametrize()
 @settings(
     max_examples=20,
@@ -40,6 +31,8 @@ def device(device, athlete):
 def test_generated_request_gets_a_documented_response(case, client, activity_server):
     # A new session each time, since some operations revoke it.
     device = sign_in(client, "runner")
+    # With Pro, requests to the activity routes get past that check.
+    device.submit_receipt(create_receipt()).raise_for_status()
     case.call_and_validate(
         base_url=activity_server,
         headers={"Authorization": f"Bearer {device.session_token}"},

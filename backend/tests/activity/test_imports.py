@@ -13,6 +13,7 @@ from tests.activity.helpers import (
     update_links,
 )
 from tests.support.factories import create_receipt, create_run_override, format_time_from_now
+from tests.support.jobs import list_jobs
 from twelveout.clock import get_current_time
 
 
@@ -137,6 +138,14 @@ def test_malformed_activity_does_not_fail_the_backfill(device, athlete):
     athlete.connect(device)
 
     assert list_live_activity_ids(device) == {usable_activity["id"]}
+
+
+def test_malformed_activity_leaves_its_run_and_is_not_retried(runtime, device, linked_athlete):
+    activity = linked_athlete.log_activity()
+
+    linked_athlete.edit_activity(activity, elapsed_time=None)
+
+    assert (list_live_activity_ids(device), list_jobs(runtime)) == ({activity["id"]}, [])
 
 
 def test_import_that_returns_a_run_sets_the_last_import_time(device, linked_athlete):

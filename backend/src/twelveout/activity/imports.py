@@ -10,7 +10,7 @@ from sqlalchemy.orm import Session
 from twelveout.activity.conversion import convert_activity, create_run_id, is_running_activity
 from twelveout.activity.links import lock_link_account, write_connection
 from twelveout.activity.models import ActivityLink, ActivityOrigin
-from twelveout.activity.provider import ProviderClient
+from twelveout.activity.provider import ActivityMalformedError, ProviderClient
 from twelveout.activity.tokens import call_with_access_token
 from twelveout.clock import get_current_time
 from twelveout.forecast.baseline import RECENT_PERIOD
@@ -29,9 +29,12 @@ def import_activity(
 ) -> None:
     """Create, update or delete one run. Events may repeat or arrive in any order."""
     provider = ProviderClient(runtime)
-    activity = call_with_access_token(
-        runtime, link, lambda access_token: provider.get_activity(access_token, activity_id)
-    )
+    try:
+        activity = call_with_access_token(
+            runtime, link, lambda access_token: provider.get_activity(access_token, activity_id)
+        )
+    except ActivityMalformedError:
+        return
     # The API may also return another athlete's public activity.
     if activity and activity.athlete.id != link.athlete_id:
         return

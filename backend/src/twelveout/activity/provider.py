@@ -1,5 +1,6 @@
 """The HTTP client of the activity service."""
 
+from contextlib import suppress
 from datetime import datetime
 from itertools import count
 from typing import Any, TypeVar
@@ -35,6 +36,10 @@ class ProviderUnavailableError(ProviderError):
 
 class ProviderRateLimitedError(ProviderError, JobPostponedError):
     pass
+
+
+class ActivityMalformedError(ProviderError):
+    """One activity lacks a required field. The others may still be usable."""
 
 
 class AccessDeniedError(ProviderError):
@@ -88,7 +93,7 @@ class ProviderClient:
         """Return None if the activity does not exist."""
         response = self._read(access_token, f"/activities/{activity_id}")
         if response.status_code != 404:
-            return _parse_body(response, Activity)
+            return _parse_activity(_parse_body(response, RootModel[dict[str, Any]]).root)
         # A wrong api_url also gives 404, and must not look like a deletion.
         self.verify_access(access_token)
         return None
@@ -104,11 +109,8 @@ class ProviderClient:
             if not items:
                 break
             for item in items:
-                try:
-                    activity = Activity.model_validate(item)
-                except ValidationError:
-                    logger.warning("activity_malformed")
-                else:
+                with suppress(ActivityMalformedError):
+                    activity = _parse_activity(item)
                     activities[activity.id] = activity
         return list(activities.values())
 
@@ -168,6 +170,14 @@ def _parse_body(response: httpx2.Response, model: type[ModelT]) -> ModelT:
         return model.model_validate_json(response.content)
     except ValidationError as error:
         raise ProviderUnavailableError(f"The response is not a valid {model.__name__}.") from error
+
+
+def _parse_activity(item: object) -> Activity:
+    try:
+        return Activity.model_validate(item)
+    except ValidationError as error:
+        logger.warning("activity_malformed")
+        raise ActivityMalformedError from error
 
 
 def _is_client_rejected(response: httpx2.Response) -> bool:

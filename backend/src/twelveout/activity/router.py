@@ -81,13 +81,13 @@ def disconnect_activity_service(account: CurrentAccount, session: DatabaseSessio
     disconnect_account(session, account.id)
 
 
-@router.get("/summary", responses=describe_errors(*SESSION_ERRORS, NotFoundError))
+@router.get("/summary", responses=describe_errors(*SESSION_ERRORS))
 def get_activity_summary(
     account: CurrentAccount, session: DatabaseSession
 ) -> ImportSummaryResponse:
     link = find_link(session, ActivityLink.account_id == account.id)
-    if link is None or link.reconciled_at is None:
-        raise NotFoundError("The account is not connected, or its backfill has not finished.")
+    if link is None:
+        return ImportSummaryResponse(run_count=0, skipped_count=0)
     return ImportSummaryResponse(run_count=link.run_count, skipped_count=link.skipped_count)
 
 

@@ -23,7 +23,7 @@ class ConnectRequest(Schema):
 
 
 class ImportSummaryResponse(Schema):
-    """The result of the last backfill or reconciliation."""
+    """The result of the last backfill or reconciliation; zeros before the first."""
 
     run_count: int
     skipped_count: int = Field(description="Runs with no distance or an impossible pace.")
