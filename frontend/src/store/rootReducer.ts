@@ -1,6 +1,7 @@
 import { combineSlices } from '@reduxjs/toolkit';
 
 import { accountSlice } from './account/slice';
+import { activitySlice } from './activity/slice';
 import { billingSlice } from './billing/slice';
 import { dataSlice } from './data/slice';
 import { notificationsSlice } from './notifications/slice';
@@ -10,6 +11,7 @@ import { toastSlice } from './toast/slice';
 
 export const rootReducer = combineSlices(
   accountSlice,
+  activitySlice,
   billingSlice,
   dataSlice,
   notificationsSlice,
