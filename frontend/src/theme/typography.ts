@@ -1,14 +1,11 @@
-import { BarlowCondensed_700Bold } from '@expo-google-fonts/barlow-condensed/700Bold';
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import { StyleSheet } from 'react-native';
 
+/** scripts/subsetFonts.ts writes these files during `npm install`. */
 export const fontAssets = {
-  BarlowCondensed_700Bold,
-  Inter_400Regular,
-  Inter_700Bold,
-  Inter_800ExtraBold,
+  BarlowCondensed_700Bold: require('../../assets/fonts/BarlowCondensed_700Bold.ttf'),
+  Inter_400Regular: require('../../assets/fonts/Inter_400Regular.ttf'),
+  Inter_700Bold: require('../../assets/fonts/Inter_700Bold.ttf'),
+  Inter_800ExtraBold: require('../../assets/fonts/Inter_800ExtraBold.ttf'),
 };
 
 export const fonts = {
