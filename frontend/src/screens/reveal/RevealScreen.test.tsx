@@ -2,7 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import * as reanimated from 'react-native-reanimated';
 
 import { fillFields, openMileageStep, pressAndFlush } from '../../../test/flowHelpers';
-import { renderHome } from '../../../test/screenHelpers';
+import { renderHome, spyOnDatabase } from '../../../test/screenHelpers';
+import * as appTextModule from '../../components/AppText';
 import * as haptics from '../../components/haptics';
 import * as countdownTimeModule from './CountdownTime';
 
@@ -41,15 +42,23 @@ describe('the countdown', () => {
     expect(playSuccessHaptic).toHaveBeenCalledTimes(1);
   });
 
-  it('counts without a React render', async () => {
-    const renderSpy = jest.spyOn(countdownTimeModule, 'CountdownTime');
-    await openReveal();
-    renderSpy.mockClear();
+  it('counts with no database call and no React render', async () => {
+    const renderSpies = [
+      jest.spyOn(countdownTimeModule, 'CountdownTime'),
+      jest.spyOn(appTextModule, 'AppText'),
+    ];
+    const { adapters } = await openReveal();
+    const countDatabaseCalls = spyOnDatabase(adapters);
+    for (const renderSpy of renderSpies) {
+      expect(renderSpy).toHaveBeenCalled();
+      renderSpy.mockClear();
+    }
 
     await advanceTime(1500);
 
     expect(getCountdownText()).toMatch(/^4[78]:\d\d$/);
-    expect(renderSpy).not.toHaveBeenCalled();
+    for (const renderSpy of renderSpies) expect(renderSpy).not.toHaveBeenCalled();
+    expect(countDatabaseCalls()).toBe(0);
   });
 
   it('is skipped by a tap', async () => {
