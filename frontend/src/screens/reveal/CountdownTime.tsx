@@ -31,7 +31,8 @@ export function CountdownTime({
   const lineHeight = Math.ceil(fontSize * LINE_HEIGHT_EM);
   const textStyle = [styles.time, { fontSize, lineHeight, height: lineHeight }];
   const animatedProps = useAnimatedProps(() => {
-    const text = formatDuration(interpolate(progress.get(), [0, 1], [fromS, toS]));
+    // The first frame's timestamp can precede the animation's start, making `progress` negative.
+    const text = formatDuration(interpolate(progress.get(), [0, 1], [fromS, toS], 'clamp'));
     return { text, defaultValue: text };
   });
 
