@@ -28,6 +28,7 @@ const previewServer = {
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  workers: 2,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 90_000,
@@ -36,6 +37,7 @@ export default defineConfig({
     baseURL: runningPreviewUrl ?? `http://localhost:${PREVIEW_PORT}`,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    actionTimeout: 15_000,
     locale: 'en-GB',
     timezoneId: 'UTC',
     trace: 'retain-on-failure',

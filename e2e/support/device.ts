@@ -2,7 +2,6 @@ import type { BrowserContext, Page } from '@playwright/test';
 
 import type { DevActions } from '../../frontend/dev/actions';
 import type { DevOptions } from '../../frontend/dev/options';
-import type { SampleRunnerName } from '../../frontend/dev/sampleRunners';
 
 /** Opens the app in `context`. A new context is a fresh install on another phone. */
 export async function openApp(context: BrowserContext, options: DevOptions): Promise<Page> {
@@ -25,12 +24,4 @@ export async function runDevAction<Name extends keyof DevActions>(
     (call) => Reflect.apply(twelveOutDev.actions[call.name], undefined, call.parameters),
     { name: name as keyof DevActions, parameters: parameters as unknown[] },
   );
-}
-
-export async function loadSampleRunner(page: Page, name: SampleRunnerName): Promise<void> {
-  const runner = await page.waitForFunction(
-    (runnerName) => globalThis.twelveOutDev?.sampleRunners[runnerName],
-    name,
-  );
-  await runDevAction(page, 'loadRunner', await runner.jsonValue());
 }

@@ -12,10 +12,16 @@ interface Fixtures {
   /** Opens the app on one more phone. `page` is the first. */
   openDevice: () => Promise<Page>;
   isMenuHidden: boolean;
+  /** `real` is for tests that sign in, because the backend's clock cannot be set. */
+  clock: 'fixed' | 'real';
 }
+
+/** A Wednesday. The fixed clock starts here, and then runs at normal speed. */
+const START_TIME_MS = Date.parse('2027-03-03T08:12:00Z');
 
 export const test = baseTest.extend<Fixtures>({
   isMenuHidden: [true, { option: true }],
+  clock: ['fixed', { option: true }],
 
   // eslint-disable-next-line no-empty-pattern -- Playwright requires the destructuring pattern.
   account: async ({}, provide) => {
@@ -23,14 +29,15 @@ export const test = baseTest.extend<Fixtures>({
     await provide({ subject, email: `${subject}@example.com` });
   },
 
-  openDevice: async ({ browser, account, isMenuHidden }, provide) => {
+  openDevice: async ({ browser, account, isMenuHidden, clock }, provide) => {
+    const systemTimeOffsetMs = clock === 'fixed' ? START_TIME_MS - Date.now() : 0;
     const contexts: BrowserContext[] = [];
     const uncaughtErrors: Error[] = [];
     await provide(async () => {
       const context = await browser.newContext();
       contexts.push(context);
       context.on('weberror', (webError) => uncaughtErrors.push(webError.error()));
-      const page = await openApp(context, { apiUrl: API_URL, isMenuHidden });
+      const page = await openApp(context, { apiUrl: API_URL, isMenuHidden, systemTimeOffsetMs });
       await runDevAction(page, 'selectAccount', account);
       return page;
     });

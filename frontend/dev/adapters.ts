@@ -37,7 +37,10 @@ export const isBrowser = Platform.OS === 'web';
 export const DevDatePicker = isBrowser ? BrowserDatePicker : NativeDatePicker;
 
 export function createDevAdapters(): DevAdapters {
-  const clock = createFakeClock(localStorage, () => new Date());
+  const clock = createFakeClock(
+    localStorage,
+    () => new Date(Date.now() + devOptions.systemTimeOffsetMs),
+  );
   const network = createNetwork(devOptions.apiUrl);
   const sampleWorkouts = createSampleWorkouts(clock.getCurrentTime());
   return {

@@ -1,6 +1,8 @@
 export interface DevOptions {
   apiUrl: string;
   isMenuHidden: boolean;
+  /** Added to the system time, beneath any offset that the developer menu sets. */
+  systemTimeOffsetMs: number;
 }
 
 declare global {
@@ -11,5 +13,6 @@ declare global {
 export const devOptions: DevOptions = {
   apiUrl: process.env.EXPO_PUBLIC_DEV_API_URL ?? 'http://127.0.0.1:8000',
   isMenuHidden: false,
+  systemTimeOffsetMs: 0,
   ...globalThis.twelveOutDevOptions,
 };

@@ -8,7 +8,7 @@ export function LoadingState({ label }: { label: string }): ReactElement {
   return (
     <View role="status" style={styles.container}>
       <ActivityIndicator size="large" color={colors.link} aria-hidden />
-      <AppText color="textSecondary" isCentered>
+      <AppText role="heading" color="textSecondary" isCentered>
         {label}
       </AppText>
     </View>

@@ -1,0 +1,51 @@
+import type { Page } from '@playwright/test';
+
+import { declareCatalogueTests } from '../catalogue';
+import { PROFILES } from '../catalogue/profiles';
+import { test } from '../support/fixtures';
+import { PHONES, SCREENSHOT_DIRECTORY } from './phones';
+
+/** A screen that scrolls further than this gets a second picture, of its end. */
+const MIN_SCROLL_DISTANCE = 24;
+
+async function captureState(page: Page, pathPrefix: string): Promise<void> {
+  await page.screenshot({ path: `${pathPrefix}.png` });
+
+  const topLayer = page.getByRole('main').or(page.getByRole('dialog')).last();
+  const scrollView = await topLayer.evaluateHandle((layer) =>
+    [...layer.querySelectorAll('div')].find((div) => getComputedStyle(div).overflowY === 'auto'),
+  );
+  const scrollDistance = await scrollView.evaluate((element) => {
+    if (!element) return 0;
+    const initialOffset = element.scrollTop;
+    element.scrollTop = element.scrollHeight;
+    return element.scrollTop - initialOffset;
+  });
+  if (scrollDistance > MIN_SCROLL_DISTANCE) {
+    await page.screenshot({ path: `${pathPrefix}.end.png` });
+  }
+  await scrollView.evaluate((element, distance) => {
+    if (element) element.scrollTop -= distance;
+  }, scrollDistance);
+}
+
+for (const [phoneName, { viewport, insets }] of Object.entries(PHONES)) {
+  for (const [profileName, profile] of Object.entries(PROFILES)) {
+    const variantName = `${phoneName}-${profileName}`;
+
+    test.describe(variantName, () => {
+      test.use({ viewport });
+
+      test.beforeEach(async ({ page }) => {
+        const session = await page.context().newCDPSession(page);
+        await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+        // The app measures the insets when it starts.
+        await page.reload();
+      });
+
+      declareCatalogueTests(profile, (page, stateName) =>
+        captureState(page, `${SCREENSHOT_DIRECTORY}/${variantName}/${stateName}`),
+      );
+    });
+  }
+}

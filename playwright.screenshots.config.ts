@@ -1,0 +1,12 @@
+import { defineConfig } from '@playwright/test';
+
+import testConfig from './playwright.config';
+
+export default defineConfig({
+  ...testConfig,
+  testDir: 'e2e/screenshots',
+  projects: [
+    { name: 'states', testMatch: 'states.capture.ts' },
+    { name: 'overview', testMatch: 'overview.capture.ts', dependencies: ['states'] },
+  ],
+});
