@@ -7,7 +7,6 @@ import {
   getRecentStartDate,
 } from './baseline';
 import type { DistinctRun } from './deduplication';
-import { getBaselinePerformance } from './forecastHistory';
 import type { Baseline, Forecast, LocalDate } from './records';
 
 const SUSPICIOUS_IMPROVEMENT = 0.1;
@@ -47,12 +46,26 @@ function findReplacedForecast({ baseline, forecasts }: BaselineNoticeInputs): Fo
   return isSwappedByRunner ? undefined : forecasts[index];
 }
 
+/**
+ * Replays the history of baselines, comparing each with the last trusted one. So a second faulty
+ * import is still questioned after the first one has been excluded or ignored.
+ */
 function findSuspiciousImport(inputs: BaselineNoticeInputs): DistinctRun | undefined {
-  const { run } = inputs.baseline;
-  const replacedForecast = findReplacedForecast(inputs);
-  if (!replacedForecast || run.source === 'manual' || run.override) return undefined;
-  const previousTimeS = computeRankingTime(getBaselinePerformance(replacedForecast));
-  return computeRankingTime(run) < (1 - SUSPICIOUS_IMPROVEMENT) * previousTimeS ? run : undefined;
+  const { baseline, runs, forecasts } = inputs;
+  if (baseline.chosenBy === 'user') return undefined;
+  const earlierRuns = forecasts.flatMap(
+    (record) => findUsableRun(runs, record.baselineRunId) ?? [],
+  );
+  const trustedRuns: DistinctRun[] = [];
+  for (const run of [...earlierRuns, baseline.run]) {
+    const lastTrustedRun = trustedRuns.at(-1);
+    const isReviewed = run.source === 'manual' || run.override !== null;
+    const isPlausible =
+      !lastTrustedRun ||
+      computeRankingTime(run) >= (1 - SUSPICIOUS_IMPROVEMENT) * computeRankingTime(lastTrustedRun);
+    if (isReviewed || isPlausible || trustedRuns.includes(run)) trustedRuns.push(run);
+  }
+  return trustedRuns.includes(baseline.run) ? undefined : baseline.run;
 }
 
 function findExpiredBaseline(inputs: BaselineNoticeInputs): DistinctRun | undefined {

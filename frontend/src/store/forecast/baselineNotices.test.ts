@@ -76,37 +76,42 @@ describe('the baseline race ages, and only an easy run remains', () => {
 });
 
 describe('an imported run becomes the baseline', () => {
-  async function importRun(durationS: number) {
+  async function importRuns(...durationsS: number[]) {
     const { adapters, store } = await createOnboardedRunner();
-    adapters.health.addWorkout({
-      startedAt: '2027-03-02T07:00:00.000Z',
-      distanceM: 10000,
-      durationS,
-    });
+    for (const [index, durationS] of durationsS.entries()) {
+      const startedAt = `2027-03-0${index + 1}T07:00:00.000Z`;
+      adapters.health.addWorkout({ startedAt, distanceM: 10000, durationS });
+    }
     await store.dispatch(connectHealth());
     return store;
   }
 
   test('the runner is asked for its type', async () => {
-    expect(getNotice(await importRun(2800))?.type).toBe('unknownKind');
+    expect(getNotice(await importRuns(2800))?.type).toBe('unknownKind');
   });
 
   test('answering "easy" ends the question', async () => {
-    const store = await importRun(2800);
+    const store = await importRuns(2800);
     await store.dispatch(overrideImportedRun(getBaseline(store).run, { kind: 'easy' }));
     expect(getNotice(store)).toBeNull();
   });
 
   test('an improvement of over 10% is used, and questioned', async () => {
-    const store = await importRun(2600);
+    const store = await importRuns(2600);
     expect(getNotice(store)).toMatchObject({
       type: 'suspiciousImport',
       run: getBaseline(store).run,
     });
   });
 
+  test('a second implausible import is questioned once the first is excluded', async () => {
+    const store = await importRuns(1700, 1750);
+    await store.dispatch(overrideImportedRun(getBaseline(store).run, { excluded: true }));
+    expect(getNotice(store)).toMatchObject({ type: 'suspiciousImport', run: { durationS: 1750 } });
+  });
+
   test('a chosen run that is excluded and included again stays unchosen', async () => {
-    const store = await importRun(2600);
+    const store = await importRuns(2600);
     const { id } = getBaseline(store).run;
     const findRun = () => selectRuns(store.getState()).find((run) => run.id === id)!;
     await store.dispatch(setBaseline(id));
