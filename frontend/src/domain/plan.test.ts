@@ -28,11 +28,13 @@ test('a baseline from before the plan adjusts no target', () => {
   expect(weeks.map((week) => week.adjustedTargetS)).toEqual(Array(12).fill(null));
 });
 
-test("a baseline from the plan's first day adjusts no target", () => {
-  const forecast = createCurrentForecast({ localDate: PLAN_START_DATE });
-  const weeks = buildPlanWeeks(forecast, PLAN_START_DATE);
-  expect(weeks.map((week) => week.adjustedTargetS)).toEqual(Array(12).fill(null));
-});
+test.each([PLAN_START_DATE, '2027-03-14'])(
+  'a baseline from week 1, on %s, adjusts no target',
+  (localDate) => {
+    const weeks = buildPlanWeeks(createCurrentForecast({ localDate }), PLAN_START_DATE);
+    expect(weeks.map((week) => week.adjustedTargetS)).toEqual(Array(12).fill(null));
+  },
+);
 
 test('a baseline from after the plan adjusts no target', () => {
   const weeks = buildPlanWeeks(createCurrentForecast({ localDate: '2027-06-01' }), PLAN_START_DATE);

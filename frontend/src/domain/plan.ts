@@ -39,8 +39,8 @@ export function getPlanStatus(planStartDate: LocalDate, today: LocalDate): PlanS
 export function buildPlanWeeks(forecast: CurrentForecast, planStartDate: LocalDate): PlanWeek[] {
   const { todayS, gainFraction, weekly, baseline } = forecast;
   const baselineWeek = getPlanWeekNumber(planStartDate, baseline.run.localDate);
-  // A run on the plan's first day is its starting point, and holds no gain.
-  const isBaselineMidPlan = baseline.run.localDate > planStartDate;
+  // A run in week 1 sets the reference forecast, so it is the starting point and holds no gain.
+  const isBaselineMidPlan = baselineWeek > 1;
   // A baseline from week k already holds k weeks of gain, which the curve would count again.
   const adjustmentFactor = todayS / computeWeekTarget(todayS, gainFraction, baselineWeek);
   return weekly.map((targetS, index) => {
