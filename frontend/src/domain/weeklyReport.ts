@@ -1,10 +1,11 @@
 import { setHours } from 'date-fns/setHours';
 
+import { findUsableRun } from './baseline';
 import { deriveForecast, type ForecastInputs } from './currentForecast';
 import { addLocalDays, getWeekStart, parseLocalDate, toLocalDate } from './dates';
 import { RACE_DISTANCES } from './distances';
-import { predictRaceTime } from './forecast';
-import { findForecastBefore, recomputeForecast } from './forecastHistory';
+import { computeForecast, predictRaceTime } from './forecast';
+import { findForecastBefore, getBaselinePerformance } from './forecastHistory';
 import { formatDuration, formatWeeklyDistance } from './format';
 import type { DistanceKey, Forecast, LocalDate, Timestamp, User, WeeklyReport } from './records';
 import { filterRunsInWeek, sumDistanceKm } from './weeklyDistance';
@@ -54,6 +55,13 @@ function computeClosingTime(inputs: ForecastInputs, sunday: LocalDate): number |
   })?.week12S;
 }
 
+/** Uses the baseline run as it is stored now, so that a corrected typo does not read as a gain. */
+function computeOpeningTime({ runs, user }: ForecastInputs, record: Forecast): number {
+  const run = findUsableRun(runs, record.baselineRunId) ?? getBaselinePerformance(record);
+  const { distanceM } = RACE_DISTANCES[user.goalDistance];
+  return computeForecast(run, distanceM, record.weeklyKm).week12S;
+}
+
 /** Null for a week that ended before the runner's first forecast. */
 function buildWeeklyReport(
   inputs: WeeklyReportInputs,
@@ -75,7 +83,7 @@ function buildWeeklyReport(
     km: sumDistanceKm(weekRuns),
     prevWeek12S: previousReport
       ? convertTime(previousReport.newWeek12S, previousReport.distance, distance)
-      : recomputeForecast(openingForecast, distance).week12S,
+      : computeOpeningTime(inputs, openingForecast),
     newWeek12S,
   };
 }

@@ -1,9 +1,10 @@
 import { createOnboardedRunner, createRunEntry } from '../../../test/factories';
 import type { RunEntry } from '../../domain/runForm';
 import { purchasePlan } from '../billing/thunks';
+import { selectRuns } from '../data/selectors';
 import { connectHealth } from '../health/thunks';
 import { refreshApp } from '../lifecycle';
-import { addRun } from '../runs/thunks';
+import { addRun, editManualRun } from '../runs/thunks';
 import { setGoalDistance, setUnits, setWeeklyKm } from '../settings/thunks';
 import { selectMondayReportStatus, selectWeeklyReportCard } from './selectors';
 import { disableMondayReport, enableMondayReport, rescheduleNotifications } from './thunks';
@@ -47,6 +48,13 @@ describe('the text', () => {
     expect((await runner.getScheduled())[0]?.text).toBe(
       'Last week: 20 km. Your 10K forecast moved from 47:30 to 45:55.',
     );
+  });
+
+  test('does not report a corrected time as a gain', async () => {
+    const runner = await createNotifiedRunner();
+    const [run] = selectRuns(runner.store.getState());
+    await runner.store.dispatch(editManualRun(run!.id, createRunEntry({ durationS: 2900 })));
+    expect((await runner.getScheduled())[0]?.text).toMatch(/holds at 45:55/);
   });
 
   test('says so when the week had no runs', async () => {
