@@ -112,7 +112,7 @@ function describePaceLimits(performance: Performance, units: Units): string {
   );
 }
 
-function parseDistance({ text, exactM }: DistanceInput, units: Units): FieldResult<number> {
+export function parseDistance({ text, exactM }: DistanceInput, units: Units): FieldResult<number> {
   if (exactM !== null) return { value: exactM };
   const schema = createDecimalTextSchema('Enter the distance.')
     .transform((distance) => convertUnitsToMetres(distance, units))

@@ -1,20 +1,14 @@
 import type { Units } from './records';
-import {
-  createDistanceInput,
-  type RunFormContext,
-  type RunFormValues,
-  validateRunForm,
-} from './runForm';
+import { createDistanceInput, parseDistance, type RunFormValues } from './runForm';
 import { formatWeeklyDistanceText, parseWeeklyDistance } from './weeklyDistanceForm';
 
 /** Shows the same run in `newUnits`. Text that cannot be read yet stays as it was typed. */
 export function convertRunFormValues(
   values: RunFormValues,
-  context: RunFormContext,
+  units: Units,
   newUnits: Units,
 ): RunFormValues {
-  const distanceM =
-    values.distance.exactM ?? validateRunForm(values, context).performance?.distanceM;
+  const distanceM = parseDistance(values.distance, units).value;
   if (distanceM === undefined) return values;
   return { ...values, distance: createDistanceInput(distanceM, newUnits) };
 }

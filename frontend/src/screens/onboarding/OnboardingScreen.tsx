@@ -42,7 +42,7 @@ export function OnboardingScreen(): ReactElement {
   }
 
   function changeUnits(newUnits: Units): void {
-    runForm.updateValues(convertRunFormValues(runForm.values, runForm.context, newUnits));
+    runForm.updateValues(convertRunFormValues(runForm.values, units, newUnits));
     setMileageText(mileageText && convertWeeklyDistanceText(mileageText, units, newUnits));
     setUnits(newUnits);
   }
