@@ -43,9 +43,11 @@ export async function runInTransaction<Result>(
   return result;
 }
 
-/** Removes every record, queued write and device setting. */
+/** Removes everything but the store's purchase, which belongs to the phone and not to an account. */
 export async function clearDatabase(connection: SqlConnection): Promise<void> {
   await connection.execAsync(
-    'DELETE FROM records; DELETE FROM write_queue; DELETE FROM device_state;',
+    `DELETE FROM records;
+     DELETE FROM write_queue;
+     DELETE FROM device_state WHERE key <> 'storeEntitlement';`,
   );
 }

@@ -1,13 +1,18 @@
 import { z } from 'zod';
 
 import type { SqlConnection } from '../adapters/sqlite/types';
-import { weeklyReportSchema } from '../domain/records';
+import { planKeySchema, weeklyReportSchema } from '../domain/records';
 
 /** What belongs to this phone and is never synced. Each key has a default, so new keys need no migration. */
 const deviceStateSchema = z.object({
   /** The account that the stored records belong to; null until the first sign-in. */
   ownerUserId: z.string().nullable().default(null),
   syncCursor: z.number().default(0),
+  /** The store's last answer, which keeps Pro unlocked while the store is unreachable. */
+  storeEntitlement: z
+    .object({ plan: planKeySchema, expiresAt: z.string(), receipt: z.string() })
+    .nullable()
+    .default(null),
   /** The last receipt that the server answered. From then on its Entitlement decides. */
   submittedReceipt: z
     .object({ receipt: z.string(), isRejected: z.boolean() })

@@ -10,7 +10,7 @@ export type LocalDate = z.infer<typeof localDateSchema>;
 
 const unitsSchema = z.enum(['km', 'mi']);
 const distanceKeySchema = z.enum(['5k', '10k', 'half', 'marathon']);
-const planKeySchema = z.enum(['yearly', 'weekly']);
+export const planKeySchema = z.enum(['yearly', 'weekly']);
 export const runKindSchema = z.enum(['race', 'hard', 'easy']);
 
 export const userSchema = z.object({

@@ -2,7 +2,7 @@ import { addLocalDays, parseLocalDate } from '../domain/dates';
 import { getDeliveryTime, getPendingWeekStart } from '../domain/weeklyReport';
 import { deleteOrphanedSession, loadSession } from './account/storedSession';
 import { selectIsPro, selectSubscription } from './billing/selectors';
-import { refreshStoreEntitlement } from './billing/thunks';
+import { fetchStoreEntitlement } from './billing/thunks';
 import { selectNow, selectStartupStatus, selectToday } from './data/selectors';
 import { startupStatusChanged } from './data/slice';
 import { commitEdit, updateDatabase } from './data/transactions';
@@ -34,8 +34,9 @@ export function loadStoredData(): AppThunk<Promise<void>> {
 export function refreshApp(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     // The store is read before the time advances, so that a renewal never shows as a lapse.
-    await dispatch(refreshStoreEntitlement());
-    await dispatch(commitEdit(() => ({ trigger: 'appOpened' })));
+    const storeEntitlement = await dispatch(fetchStoreEntitlement());
+    const device = storeEntitlement === undefined ? undefined : { storeEntitlement };
+    await dispatch(commitEdit(() => ({ device, trigger: 'appOpened' })));
     if (selectIsPro(getState())) await dispatch(refreshHealth());
   };
 }

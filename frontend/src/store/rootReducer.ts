@@ -2,7 +2,6 @@ import { combineSlices } from '@reduxjs/toolkit';
 
 import { accountSlice } from './account/slice';
 import { activitySlice } from './activity/slice';
-import { billingSlice } from './billing/slice';
 import { dataSlice } from './data/slice';
 import { notificationsSlice } from './notifications/slice';
 import { onboardingSlice } from './onboarding/slice';
@@ -12,7 +11,6 @@ import { toastSlice } from './toast/slice';
 export const rootReducer = combineSlices(
   accountSlice,
   activitySlice,
-  billingSlice,
   dataSlice,
   notificationsSlice,
   onboardingSlice,

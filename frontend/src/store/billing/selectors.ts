@@ -12,8 +12,7 @@ export type Subscription =
 
 /** This device's purchase, while the server has not yet answered its receipt. */
 export const selectUnsubmittedEntitlement = (state: RootState): StoreEntitlement | null => {
-  const { storeEntitlement } = state.billing;
-  const { submittedReceipt } = selectDeviceState(state);
+  const { storeEntitlement, submittedReceipt } = selectDeviceState(state);
   return storeEntitlement?.receipt === submittedReceipt?.receipt ? null : storeEntitlement;
 };
 

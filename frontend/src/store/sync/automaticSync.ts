@@ -1,9 +1,6 @@
-import { isAnyOf } from '@reduxjs/toolkit';
-
 import { createBackoffTimer } from '../../sync/backoff';
 import { subscribeToLiveUpdates } from '../../sync/liveUpdates';
 import { selectActiveSession } from '../account/selectors';
-import { storeEntitlementLoaded } from '../billing/slice';
 import { localChangesCommitted } from '../data/transactions';
 import type { AppThunk, RootState } from '../types';
 import { selectIsOnline } from './selectors';
@@ -52,7 +49,7 @@ export function startAutomaticSync(): AppThunk<() => void> {
         effect: reconnect,
       }),
       startListening({
-        matcher: isAnyOf(localChangesCommitted, storeEntitlementLoaded),
+        actionCreator: localChangesCommitted,
         effect: requestSync,
       }),
       startListening({ actionCreator: syncFailed, effect: () => retryTimer.schedule(requestSync) }),
