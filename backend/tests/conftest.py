@@ -15,10 +15,10 @@ from dev.services import run_services
 from dev.settings import LOOPBACK, DevSettings, create_settings
 from tests.support.athlete import Athlete
 from tests.support.device import sign_in
+from tests.support.inspection import restore_tables
 from tests.support.mailbox import Mailbox
 from tests.support.network import RedisProxy, find_free_port, serve_app
 from tests.support.waiting import wait_until
-from twelveout.tables import metadata
 from twelveout.tasks import create_worker
 
 
@@ -69,9 +69,7 @@ def shared_runtime(dev_settings, keys):
 def runtime(shared_runtime, dev_settings):
     """A runtime with empty tables. Change its settings with monkeypatch.setattr."""
     yield shared_runtime
-    with shared_runtime.engine.begin() as connection:
-        for table in reversed(metadata.sorted_tables):
-            connection.execute(table.delete())
+    restore_tables(shared_runtime, {})
     delete_redis_keys(dev_settings.redis_url, shared_runtime.settings.redis_namespace)
 
 

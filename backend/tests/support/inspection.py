@@ -1,7 +1,8 @@
 from contextlib import contextmanager
 
-from sqlalchemy import event, text
+from sqlalchemy import text
 
+from dev.statements import add_statement_listener
 from twelveout.tables import metadata
 
 
@@ -13,6 +14,16 @@ def dump_tables(runtime):
             for name, table in metadata.tables.items()
         }
     return {name: table_rows for name, table_rows in rows.items() if table_rows}
+
+
+def restore_tables(runtime, rows_by_table):
+    """Replace all rows with the result of an earlier dump_tables."""
+    with runtime.engine.begin() as connection:
+        for table in reversed(metadata.sorted_tables):
+            connection.execute(table.delete())
+        for table in metadata.sorted_tables:
+            for row in rows_by_table.get(table.name, []):
+                connection.execute(table.insert(), row._asdict())
 
 
 def list_files(runtime, account_id):
@@ -33,12 +44,8 @@ def is_waiting_for_lock(runtime):
 @contextmanager
 def listen_to_statements(runtime, callback):
     """Call callback(statement) before each SQL statement."""
-
-    def handle_event(_connection, _cursor, statement, *_):
-        callback(statement)
-
-    event.listen(runtime.engine, "before_cursor_execute", handle_event)
+    remove_listener = add_statement_listener(runtime.engine, callback)
     try:
         yield
     finally:
-        event.remove(runtime.engine, "before_cursor_execute", handle_event)
+        remove_listener()

@@ -44,6 +44,15 @@ def test_has_more_at_the_page_boundary(device, extra_count, has_more):
     assert device.pull()["hasMore"] is has_more
 
 
+def test_pull_whose_response_was_lost_can_be_repeated(device):
+    device.push(create_run())
+    cursor = device.pull()["cursor"]
+    device.push(create_run())
+    lost_page = device.pull(cursor)
+
+    assert device.pull(cursor) == lost_page
+
+
 @pytest.mark.parametrize("since", [1, 2**70])
 def test_cursor_beyond_the_revision_is_refused(device, since):
     assert get_error(device.request("GET", f"/sync?since={since}")) == (409, "cursor_invalid")
@@ -51,8 +60,9 @@ def test_cursor_beyond_the_revision_is_refused(device, since):
 
 def test_pull_without_changes_runs_one_statement(device, runtime):
     device.push(create_run())
+    cursor = device.pull()["cursor"]
 
-    assert len(record_statements(runtime, lambda: device.pull(1))) == 1
+    assert len(record_statements(runtime, lambda: device.pull(cursor))) == 1
 
 
 def test_statement_count_does_not_grow_with_the_record_count(device, other_device, runtime):

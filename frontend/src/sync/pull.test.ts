@@ -145,6 +145,7 @@ describe('after the server is restored from an old backup', () => {
     await device.store.dispatch(purchasePlan('yearly'));
     await syncInOrder(device);
     Object.assign(device.server.getAccount(device.accountId), { revision: 0, records: new Map() });
+    device.server.state.issuedCursorsBySession.clear();
     return device;
   }
 

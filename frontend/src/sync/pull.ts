@@ -34,7 +34,7 @@ export async function pullChanges(context: SessionContext): Promise<void> {
     await pullFromStoredCursor(context);
   } catch (error) {
     if (!hasErrorCode(error, 'cursor_invalid')) throw error;
-    // The server is behind this phone, as after a restore from a backup.
+    // The server has no record of issuing the cursor, so it was restored from an older backup.
     await context.writeDatabase(resetSyncState);
     await pullFromStoredCursor(context);
   }

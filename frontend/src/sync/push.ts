@@ -12,6 +12,7 @@ import {
 } from '../database/syncQueue';
 import type { Change } from '../domain/records';
 import type { SessionContext } from './context';
+import { pullChanges } from './pull';
 
 /** Half the server's limit, so that a batch fits the request timeout on a slow connection. */
 export const PUSH_BATCH_SIZE = 500;
@@ -25,35 +26,43 @@ async function postBatch(api: Api, batch: Change[]): Promise<PushResult[]> {
   }
 }
 
-/** A record that was edited during the push stays queued, and its result is ignored. */
+/** Stores the results that lost or were rejected, unless the record was edited during the push. */
 async function storeResults(
   connection: SqlConnection,
   batch: Change[],
   results: PushResult[],
 ): Promise<void> {
   const editedIndexes = await findOutdatedIndexes(connection, batch);
-  const acknowledgedChanges: Change[] = [];
   const winningChanges: Change[] = [];
   const rejections: Rejection[] = [];
   for (const [index, change] of batch.entries()) {
     const result = results[index];
     if (!result || editedIndexes.has(index)) continue;
     if (result.status === 'rejected') rejections.push({ change, reason: result.reason });
-    else acknowledgedChanges.push(change);
     if (result.status === 'superseded') winningChanges.push(result.change);
   }
-  await dequeueChanges(connection, acknowledgedChanges);
+  await dequeueChanges(connection, winningChanges);
   await upsertRecords(connection, winningChanges);
   await markRejected(connection, rejections);
 }
 
-/** Pushes until only rejected records are queued. Resolves to the number of records sent. */
-export async function pushChanges(context: SessionContext): Promise<number> {
+/**
+ * Pushes until only rejected records are queued. An applied record leaves the queue when a pull
+ * returns it: the stored cursor then covers it, so its loss in a server restore is detected.
+ */
+export async function pushChanges(
+  context: SessionContext,
+  previousBatch: Change[] = [],
+): Promise<void> {
   const batch = await context.readDatabase((connection) =>
     readQueuedChanges(connection, PUSH_BATCH_SIZE),
   );
-  if (batch.length === 0) return 0;
+  if (batch.length === 0) return;
+  if (JSON.stringify(batch) === JSON.stringify(previousBatch)) {
+    throw new Error(`The pull returned none of ${batch.length} applied records`);
+  }
   const results = await postBatch(context.api, batch);
   await context.writeDatabase((connection) => storeResults(connection, batch, results));
-  return batch.length + (await pushChanges(context));
+  await pullChanges(context);
+  await pushChanges(context, batch);
 }

@@ -21,6 +21,7 @@ export function createServerState() {
   return {
     accounts: new Map<string, MockAccount>(),
     accountIdsByToken: new Map<string, string>(),
+    issuedCursorsBySession: new Map<string, number>(),
     deletedAccountIds: new Set<string>(),
     now: DEFAULT_TEST_TIME,
     pageSize: 1000,
@@ -39,9 +40,17 @@ function getToken(request: Request) {
   return request.headers.get('Authorization')?.replace('Bearer ', '') ?? '';
 }
 
+/** A token is `<session id>.<random>`, and a renewal keeps the session id. */
+function getSessionId(request: Request) {
+  return getToken(request).split('.')[0]!;
+}
+
 export function createHandlers(state: ServerState) {
-  function issueToken(account: MockAccount): Schemas['SessionResponse'] {
-    const sessionToken = randomUUID();
+  function issueToken(
+    account: MockAccount,
+    sessionId: string = randomUUID(),
+  ): Schemas['SessionResponse'] {
+    const sessionToken = `${sessionId}.${randomUUID()}`;
     state.accountIdsByToken.set(sessionToken, account.summary.id);
     return { sessionToken, expiresAt: addDays(state.now, 90).toISOString() };
   }
@@ -83,7 +92,9 @@ export function createHandlers(state: ServerState) {
     }),
   );
 
-  const renewSession = requireAccount((account) => HttpResponse.json(issueToken(account)));
+  const renewSession = requireAccount((account, request) =>
+    HttpResponse.json(issueToken(account, getSessionId(request))),
+  );
 
   const deleteSession = requireAccount((_account, request) => {
     state.accountIdsByToken.delete(getToken(request));
@@ -92,8 +103,11 @@ export function createHandlers(state: ServerState) {
 
   const pullChanges = requireAccount((account, request) => {
     const since = Number(new URL(request.url).searchParams.get('since'));
-    if (since > account.revision) return createErrorResponse(409, 'cursor_invalid');
-    return HttpResponse.json(readPage(account, since, state.pageSize));
+    const issuedCursor = state.issuedCursorsBySession.get(getSessionId(request)) ?? 0;
+    if (since > issuedCursor) return createErrorResponse(409, 'cursor_invalid');
+    const page = readPage(account, since, state.pageSize);
+    state.issuedCursorsBySession.set(getSessionId(request), Math.max(issuedCursor, page.cursor));
+    return HttpResponse.json(page);
   });
 
   const pushChanges = requireAccount(async (account, request) => {

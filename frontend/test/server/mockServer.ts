@@ -73,6 +73,13 @@ export function createMockServer() {
       for (const change of changes) saveChange(getAccount(accountId), change);
     },
 
+    /** Returns the function that restores the accounts and their cursors to what they are now. */
+    createBackup() {
+      const { accounts, issuedCursorsBySession } = state;
+      const backup = structuredClone({ accounts, issuedCursorsBySession });
+      return () => void Object.assign(state, backup);
+    },
+
     revokeSessions: () => state.accountIdsByToken.clear(),
   };
 }

@@ -4,7 +4,7 @@ from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from twelveout.account.models import Account
-from twelveout.auth.sessions import SessionClaims, decode_session_token, get_session_account
+from twelveout.auth.sessions import SessionClaims, decode_session_token, get_auth_session
 from twelveout.dependencies import CurrentRuntime, DatabaseSession
 from twelveout.errors import AccountDeletedError, UnauthorizedError
 
@@ -24,7 +24,7 @@ CurrentClaims = Annotated[SessionClaims, Depends(get_session_claims)]
 
 
 def get_current_account(claims: CurrentClaims, session: DatabaseSession) -> Account:
-    return get_session_account(session, claims)
+    return get_auth_session(session, claims).account
 
 
 CurrentAccount = Annotated[Account, Depends(get_current_account)]

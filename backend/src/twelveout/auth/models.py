@@ -1,8 +1,10 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import BigInteger
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from twelveout.account.models import Account
 from twelveout.database import AccountReference, Base
 
 
@@ -14,6 +16,10 @@ class AuthSession(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True)
     account_id: Mapped[AccountReference]
     expires_at: Mapped[datetime] = mapped_column(index=True)
+    # The highest cursor that a pull has returned to this device.
+    issued_cursor: Mapped[int] = mapped_column(BigInteger, default=0)
+
+    account: Mapped[Account] = relationship(lazy="joined", innerjoin=True)
 
 
 class UsedNonce(Base):

@@ -10,7 +10,7 @@ from pydantic import SecretStr
 from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.orm import Session
 
-from twelveout.account.models import Account, AccountTombstone
+from twelveout.account.models import AccountTombstone
 from twelveout.auth.models import AuthSession
 from twelveout.auth.schemas import SessionResponse
 from twelveout.clock import get_current_time
@@ -22,9 +22,7 @@ SESSION_LIFETIME = timedelta(days=90)
 ALGORITHM = "HS256"
 
 # Built once, since every authenticated request runs it.
-_SELECT_SESSION_ACCOUNT = (
-    select(Account).join(AuthSession).where(AuthSession.id == bindparam("session_id"))
-)
+_SELECT_AUTH_SESSION = select(AuthSession).where(AuthSession.id == bindparam("session_id"))
 
 
 @dataclass(frozen=True)
@@ -69,11 +67,11 @@ def decode_session_token(settings: Settings, session_token: str) -> SessionClaim
     return SessionClaims(session_id=UUID(payload["sid"]), account_id=UUID(payload["sub"]))
 
 
-def get_session_account(session: Session, claims: SessionClaims) -> Account:
+def get_auth_session(session: Session, claims: SessionClaims) -> AuthSession:
     """Only a tombstone means deletion: an empty or restored database must not erase phones."""
-    account = session.scalar(_SELECT_SESSION_ACCOUNT, {"session_id": claims.session_id})
-    if account is not None:
-        return account
+    auth_session = session.scalar(_SELECT_AUTH_SESSION, {"session_id": claims.session_id})
+    if auth_session is not None:
+        return auth_session
     if session.get(AccountTombstone, claims.account_id):
         raise AccountDeletedError
     raise UnauthorizedError("The session is unknown or revoked.")

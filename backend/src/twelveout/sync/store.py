@@ -6,7 +6,8 @@ from datetime import timedelta
 from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from pydantic_core import to_json
+from sqlalchemy import JSON, ColumnElement, Table, cast, column, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -67,25 +68,34 @@ def load_stored_versions(
 
 def save_records(session: Session, locked_account: Account, records: Sequence[Record]) -> None:
     """Upsert records, each with the next revision, and notify the account after the commit."""
-    rows_by_schema: dict[type[Record], list[dict[str, Any]]] = defaultdict(list)
+    rows_by_schema: dict[type[Record], dict[RecordKey, dict[str, Any]]] = defaultdict(dict)
     for revision, record in enumerate(records, start=locked_account.revision + 1):
         row = record.model_dump() | {"account_id": locked_account.id, "revision": revision}
-        rows_by_schema[type(record)].append(row)
+        # One statement cannot write a row twice, so the last version of a record is kept.
+        rows_by_schema[type(record)][get_record_key(record)] = row
 
     for schema, rows in rows_by_schema.items():
-        table = RECORD_TYPES[schema].table
-        statement = insert(table)
-        new_values = {
-            column.name: statement.excluded[column.name]
-            for column in table.columns
-            if not column.primary_key
-        }
-        upsert = statement.on_conflict_do_update(constraint=table.primary_key, set_=new_values)
-        session.execute(upsert, rows)
+        _upsert_rows(session, RECORD_TYPES[schema].table, list(rows.values()))
 
     if records:
         locked_account.revision += len(records)
         notify_after_commit(session, locked_account.id)
+
+
+def _upsert_rows(session: Session, table: Table, rows: list[dict[str, Any]]) -> None:
+    """Pass rows as one JSON parameter, since executemany would run one statement for each."""
+    source = (
+        func.json_to_recordset(cast(literal(to_json(rows).decode()), JSON))
+        .table_valued(*(column(target.name, target.type) for target in table.columns))
+        .render_derived(with_types=True)
+    )
+    statement = insert(table).from_select(table.columns.keys(), select(source))
+    new_values = {
+        target.name: statement.excluded[target.name]
+        for target in table.columns
+        if not target.primary_key
+    }
+    session.execute(statement.on_conflict_do_update(constraint=table.primary_key, set_=new_values))
 
 
 def write_server_records(

@@ -8,7 +8,7 @@ from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 
 from twelveout.auth.dependencies import SESSION_ERRORS
-from twelveout.auth.sessions import decode_session_token, get_session_account
+from twelveout.auth.sessions import decode_session_token, get_auth_session
 from twelveout.database import WEBSOCKET_CONNECTION_COUNT
 from twelveout.dependencies import CurrentRuntime
 from twelveout.runtime import Runtime
@@ -78,6 +78,6 @@ async def _verify_session(runtime: Runtime, session_token: str) -> None:
 
     def query_session() -> None:
         with runtime.session_factory() as session:
-            get_session_account(session, decode_session_token(runtime.settings, session_token))
+            get_auth_session(session, decode_session_token(runtime.settings, session_token))
 
     await to_thread.run_sync(query_session, limiter=_database_limiter)

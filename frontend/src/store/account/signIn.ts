@@ -41,23 +41,30 @@ export function completeSignIn(
   response: SignInResponse,
   signal?: AbortSignal,
 ): AppThunk<Promise<'signedIn' | 'cancelled' | RequestFailure>> {
-  return async (dispatch, _getState, { adapters }) => {
+  return async (dispatch, getState, { adapters }) => {
     const session = sessionSchema.parse(response);
+
+    async function storeSession(): Promise<void> {
+      await dispatch(writeSession(session));
+      dispatch(sessionChanged(session));
+    }
+
     try {
       const pages = await fetchAccountData(createApi(adapters.network, session.sessionToken));
       if (signal?.aborted) {
         void dispatch(revokeSession(session));
         return 'cancelled';
       }
-      // The session is written first: it stays unused until its account is the owner.
-      await dispatch(writeSession(session));
-      dispatch(sessionChanged(session));
+      // The step that makes the session usable comes last, so it never pulls from an old cursor.
+      const isSameOwner = selectOwnerUserId(getState()) === session.account.id;
+      if (!isSameOwner) await storeSession();
       await dispatch(
         updateDatabase((connection) => {
           dispatch(ownerChanging());
           return joinAccount(connection, response, pages);
         }),
       );
+      if (isSameOwner) await storeSession();
       return 'signedIn';
     } catch (error) {
       return dispatch(classifyFailure(error));

@@ -12,10 +12,8 @@ function exchangeChanges(): AppThunk<Promise<void>> {
   return (dispatch, getState) =>
     dispatch(
       runWithSession(async (context) => {
-        // Pull first: a push could raise a restored server's revision past the stale cursor.
         await pullChanges(context);
-        const pushedCount = await pushChanges(context);
-        if (pushedCount > 0) await pullChanges(context);
+        await pushChanges(context);
         const purchase = selectUnsubmittedEntitlement(getState());
         if (purchase) await submitReceipt(context, purchase.receipt);
         await dispatch(renewSessionIfDue());
