@@ -25,6 +25,9 @@ const MIGRATIONS: readonly string[] = [
      key TEXT PRIMARY KEY,
      value TEXT NOT NULL
    );`,
+  // Covers countQueuedWrites: without an account, the queue holds every record.
+  `CREATE INDEX write_queue_edits ON write_queue (type, rejection_reason)
+   WHERE type <> 'forecast';`,
 ];
 
 /** Applies each missing migration in a transaction of its own. */

@@ -1,7 +1,8 @@
 import type { SqlConnection } from '../../adapters/sqlite/types';
 import { writeDeviceState } from '../../database/deviceState';
 import { writeLocalChanges } from '../../database/recordWrites';
-import { readSnapshot, type Snapshot } from '../../database/snapshot';
+import type { Snapshot } from '../../database/snapshot';
+import { compareStrings } from '../../domain/compare';
 import { deriveForecast, type ForecastInputs } from '../../domain/currentForecast';
 import { toLocalDate } from '../../domain/dates';
 import { createForecastRecord, hasSameResult } from '../../domain/forecastHistory';
@@ -30,10 +31,13 @@ export async function recordForecast(
   if (cause.trigger === 'appOpened' && newestRecord && hasSameResult(newestRecord, forecast)) {
     return snapshot;
   }
-  await writeLocalChanges(connection, [
-    { type: 'forecast', record: createForecastRecord(forecast, cause) },
-  ]);
-  return readSnapshot(connection, today);
+  const record = createForecastRecord(forecast, cause);
+  await writeLocalChanges(connection, [{ type: 'forecast', record }]);
+  // A device whose clock is ahead may have written a later record.
+  const forecasts = [...snapshot.forecasts, record].sort((left, right) =>
+    compareStrings(left.computedAt, right.computedAt),
+  );
+  return { ...snapshot, forecasts };
 }
 
 export async function recordWeeklyReports(

@@ -17,6 +17,15 @@ test('everything is still there after a restart', async () => {
   expect(selectSnapshot(restartedStore.getState())).toEqual(selectSnapshot(store.getState()));
 });
 
+test('a new forecast takes its stored position, before one from a clock that is ahead', async () => {
+  const { adapters, store } = await createOnboardedRunner();
+  adapters.clock.advanceDays(-1);
+  await store.dispatch(addRun(createRunEntry({ localDate: '2027-03-01' })));
+  const { forecasts } = selectSnapshot(store.getState());
+  expect(forecasts.map(({ trigger }) => trigger)).toEqual(['runAdded', 'onboarding']);
+  expect(selectSnapshot((await startStore(adapters)).getState()).forecasts).toEqual(forecasts);
+});
+
 test('a failed write is shown to the runner', async () => {
   const { adapters, store } = await createOnboardedRunner();
   await adapters.database.execAsync(FAIL_FORECAST_WRITES);
