@@ -10,7 +10,16 @@ export interface AppTextProps extends TextProps {
 }
 
 const SECONDARY_VARIANTS: TextVariant[] = ['secondary', 'caption', 'label'];
-const LARGE_VARIANTS: TextVariant[] = ['display', 'title', 'number', 'numberSmall'];
+
+const DEFAULT_MAX_FONT_SCALE = 2;
+/** Text that is already large grows less, and a heading stays smaller than a title. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  title: 1.3,
+  heading: 1.7,
+  number: 1.3,
+  numberSmall: 1.3,
+};
 
 export function AppText({
   variant = 'body',
@@ -22,7 +31,7 @@ export function AppText({
   return (
     <Text
       aria-level={textProps.role === 'heading' ? 1 : undefined}
-      maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? 1.3 : 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
       style={[typography[variant], textColors[color], isCentered && styles.centered, style]}
       {...textProps}
     />

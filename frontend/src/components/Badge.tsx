@@ -23,6 +23,7 @@ export function Badge({
         <AppText
           variant={isLarge ? 'control' : 'badge'}
           color={tone === 'neutral' ? 'text' : toneColors[tone]}
+          isCentered
           aria-label={spokenLabel}
         >
           {label}

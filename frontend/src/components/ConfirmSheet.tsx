@@ -47,8 +47,8 @@ export function ConfirmSheet({
         </>
       }
     >
-      <AppText color="textSecondary">{message}</AppText>
       <FieldError message={error} />
+      <AppText color="textSecondary">{message}</AppText>
     </BottomSheet>
   );
 }

@@ -5,6 +5,7 @@ import { colors, radii, sizes, spacing, type TextVariant } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+import { useIsTextLarge } from './useIsTextLarge';
 
 interface OptionCardProps {
   title: string;
@@ -16,7 +17,7 @@ interface OptionCardProps {
   leading?: ReactNode;
   /** Beside the title. */
   badge?: ReactNode;
-  /** Before the radio mark. */
+  /** Before the radio mark, or under the title when text is large. */
   trailing?: ReactNode;
   /** Darkens the card, for use on a sheet. */
   isOnSurface?: boolean;
@@ -33,6 +34,8 @@ export function OptionCard({
   trailing,
   isOnSurface = false,
 }: OptionCardProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
+
   return (
     <Touchable
       role="radio"
@@ -50,8 +53,9 @@ export function OptionCard({
           {badge}
         </View>
         {description !== undefined && <AppText variant="secondary">{description}</AppText>}
+        {isTextLarge && trailing}
       </View>
-      {trailing}
+      {!isTextLarge && trailing}
       <Icon
         name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
         color={isSelected ? 'link' : 'textSecondary'}

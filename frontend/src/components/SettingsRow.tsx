@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing, type TextColor, type Tone } from '../theme';
+import { sizes, spacing, stackedStyles, type TextColor, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Touchable } from './Touchable';
+import { useIsTextLarge } from './useIsTextLarge';
 
 interface SettingsRowProps {
   title: string;
@@ -34,10 +35,14 @@ export function SettingsRow({
   onPress,
   children,
 }: SettingsRowProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
+  const isStacked = isTextLarge && Boolean(children);
+  const rowStyle = [styles.row, isStacked && stackedStyles.row];
+
   const content = (
     <>
-      {icon && <IconBadge icon={icon} tone={tone} />}
-      <View style={styles.textColumn}>
+      {icon && !isTextLarge && <IconBadge icon={icon} tone={tone} />}
+      <View style={isStacked ? stackedStyles.textColumn : styles.textColumn}>
         <View style={styles.titleRow}>
           <AppText variant="row" color={titleColor} style={styles.title}>
             {title}
@@ -58,9 +63,9 @@ export function SettingsRow({
     </>
   );
 
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable onPress={onPress} style={rowStyle}>
       {content}
       {!children && <Icon name="chevron-forward" color="textSecondary" size={sizes.iconSmall} />}
     </Touchable>

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { colors } from './colors';
+import { spacing } from './layout';
 
 /** A hexadecimal alpha suffix: 12%. */
 const TINT_ALPHA = '1f';
@@ -20,4 +21,10 @@ export const textColors = StyleSheet.create({
   gain: { color: colors.gain },
   error: { color: colors.error },
   warning: { color: colors.warning },
+});
+
+/** Overrides for a row of text and controls, when large text leaves no room for them in a line. */
+export const stackedStyles = StyleSheet.create({
+  row: { flexDirection: 'column', alignItems: 'flex-start', gap: spacing.xs },
+  textColumn: { alignSelf: 'stretch' },
 });

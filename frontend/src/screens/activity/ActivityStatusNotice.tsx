@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Notice } from '../../components/Notice';
@@ -8,6 +8,7 @@ import { formatCount } from '../../domain/format';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { selectActivityStatus, selectSkippedRunCount } from '../../store/activity/selectors';
 import { spacing } from '../../theme';
+import { RowNotice } from '../settings/RowNotice';
 
 interface ActivityStatusNoticeProps {
   failureMessage: string | null;
@@ -28,11 +29,7 @@ export function ActivityStatusNotice({
   function renderNotice(): ReactElement | null {
     switch (status) {
       case 'connected':
-        return skippedRunCount === 0 ? null : (
-          <AppText variant="caption">
-            {`Skipped ${formatCount(skippedRunCount, 'run')} with no distance or an impossible pace.`}
-          </AppText>
-        );
+        return null;
       case 'paused':
         return (
           <Notice
@@ -58,10 +55,18 @@ export function ActivityStatusNotice({
     }
   }
 
+  if (status === 'connected' && skippedRunCount > 0) {
+    return (
+      <AppText variant="caption" style={styles.caption}>
+        {`Skipped ${formatCount(skippedRunCount, 'run')} with no distance or an impossible pace.`}
+      </AppText>
+    );
+  }
+
   const notice = renderNotice();
-  return notice && <View style={styles.notice}>{notice}</View>;
+  return notice && <RowNotice>{notice}</RowNotice>;
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingBottom: spacing.lg },
+  caption: { paddingBottom: spacing.lg },
 });

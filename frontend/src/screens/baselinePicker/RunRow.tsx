@@ -7,13 +7,14 @@ import { IconButton } from '../../components/IconButton';
 import { RunIcon } from '../../components/RunIcon';
 import { TimeText } from '../../components/TimeText';
 import { Touchable } from '../../components/Touchable';
+import { useIsTextLarge } from '../../components/useIsTextLarge';
 import { describeUnusableRun, RUN_SOURCE_LABELS } from '../../domain/baselineCandidates';
 import type { DistinctRun } from '../../domain/deduplication';
 import { RACE_DISTANCES } from '../../domain/distances';
 import { predictRaceTime } from '../../domain/forecast';
 import { formatDate, formatPace, formatPerformance } from '../../domain/format';
 import type { LocalDate, RunKind, User } from '../../domain/records';
-import { colors, radii, sizes, spacing } from '../../theme';
+import { colors, radii, sizes, spacing, stackedStyles } from '../../theme';
 
 interface RunRowProps {
   run: DistinctRun;
@@ -39,6 +40,7 @@ export function RunRow({
   onEdit,
 }: RunRowProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   const goal = RACE_DISTANCES[goalDistance];
   const unusableReason = describeUnusableRun(run);
   const title = formatPerformance(run, units);
@@ -50,11 +52,11 @@ export function RunRow({
 
   return (
     <View style={[styles.card, isSelected && styles.selected]}>
-      <Touchable {...pressProps} style={styles.summary}>
+      <Touchable {...pressProps} style={[styles.summary, isTextLarge && stackedStyles.row]}>
         {width / fontScale >= MIN_WIDTH_FOR_ICON && (
           <RunIcon run={run} tone={unusableReason ? 'neutral' : 'info'} />
         )}
-        <View style={styles.details}>
+        <View style={isTextLarge ? stackedStyles.textColumn : styles.details}>
           <AppText variant="control">{title}</AppText>
           <AppText variant="caption">
             {dateText} · {KIND_LABELS[run.kind]} · {paceText}
@@ -70,7 +72,7 @@ export function RunRow({
           {isBest && <Badge label="Best run" />}
         </View>
         {!unusableReason && (
-          <View style={styles.prediction}>
+          <View style={!isTextLarge && styles.prediction}>
             <TimeText variant="numberSmall" seconds={predictRaceTime(run, goal.distanceM)} />
             <AppText variant="caption" maxFontSizeMultiplier={1.3}>
               {goal.shortTitle}

@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { LinkButton } from '../../components/LinkButton';
 import { RunIcon } from '../../components/RunIcon';
+import { useIsTextLarge } from '../../components/useIsTextLarge';
 import {
   MIN_BASELINE_DISTANCE_M,
   RECENT_RUN_DAYS,
@@ -14,12 +15,13 @@ import {
 import { formatDate, formatDistance, formatPerformance } from '../../domain/format';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { selectToday, selectUnits } from '../../store/data/selectors';
-import { spacing } from '../../theme';
+import { spacing, stackedStyles } from '../../theme';
 
 export function BaselineCard({ baseline }: { baseline: BaselineSelection }): ReactElement {
   const navigation = useNavigation();
   const units = useAppSelector(selectUnits);
   const today = useAppSelector(selectToday);
+  const isTextLarge = useIsTextLarge();
   const { run, isOld, isShort } = baseline;
   const caveats = [
     isOld && `over ${RECENT_RUN_DAYS} days old`,
@@ -28,9 +30,9 @@ export function BaselineCard({ baseline }: { baseline: BaselineSelection }): Rea
 
   return (
     <Card>
-      <View style={styles.row}>
-        <RunIcon run={run} />
-        <View accessible style={styles.textColumn}>
+      <View style={isTextLarge ? stackedStyles.row : styles.row}>
+        {!isTextLarge && <RunIcon run={run} />}
+        <View accessible style={isTextLarge ? stackedStyles.textColumn : styles.textColumn}>
           <AppText variant="secondary">Based on:</AppText>
           <AppText variant="control">
             {`${formatPerformance(run, units)} on ${formatDate(run.localDate, today)}`}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { TimeText } from '../../components/TimeText';
 import { Touchable } from '../../components/Touchable';
+import { useIsTextLarge } from '../../components/useIsTextLarge';
 import { PLAN_WEEK_COUNT } from '../../domain/forecast';
 import {
   formatDuration,
@@ -36,6 +37,7 @@ export function PlanRow({
   units,
   onPress,
 }: PlanRowProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   const { week, monday, targetS, adjustedTargetS } = planWeek;
   const performance = { distanceM, durationS: getEffectiveTarget(planWeek) };
   const isCurrent = timing === 'current';
@@ -57,7 +59,7 @@ export function PlanRow({
       onPress={onPress}
       style={[columnStyles.row, styles.row, isCurrent && styles.currentRow]}
     >
-      <View style={columnStyles.dateGroup}>
+      <View style={[columnStyles.dateGroup, isTextLarge && columnStyles.fullWidth]}>
         <AppText
           variant="numberSmall"
           color={mainColor}

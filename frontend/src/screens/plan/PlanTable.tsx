@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { useIsTextLarge } from '../../components/useIsTextLarge';
 import type { PlanStatus, PlanWeek } from '../../domain/plan';
 import type { Units } from '../../domain/records';
 import { spacing } from '../../theme';
@@ -30,10 +31,12 @@ export function PlanTable({
   units,
   onOpenWeek,
 }: PlanTableProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
+
   return (
     <Card style={styles.card}>
       <View aria-hidden style={[columnStyles.row, styles.header]}>
-        <View style={columnStyles.dateGroup}>
+        <View style={[columnStyles.dateGroup, isTextLarge && columnStyles.fullWidth]}>
           <AppText variant="label" style={columnStyles.week}>
             Wk
           </AppText>

@@ -13,6 +13,7 @@ export const columnStyles = StyleSheet.create({
   },
   dateGroup: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   timeGroup: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginLeft: 'auto' },
+  fullWidth: { width: '100%' },
   week: { minWidth: 28 },
   pace: { minWidth: 70, textAlign: 'right' },
 });

@@ -35,7 +35,7 @@ export function ImportedMileageOffer({
     <ConfirmSheet
       isVisible={visible && !isAlreadyImported}
       title="Use your real mileage?"
-      message={`Your runs average ${importedText} a week over the last 4 weeks. Your forecast can follow that average, in place of the ${typedText} you entered.`}
+      message={`Your runs average ${importedText} a week over the last 4 weeks. Your forecast can follow that average as it changes, or keep the ${typedText} you entered.`}
       confirmLabel="Use my imported runs"
       cancelLabel={`Keep ${typedText}`}
       isLoading={isPending}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -11,8 +11,12 @@ import { spacing } from '../../theme';
 import type { ScreenProps } from '../routes';
 import { ExampleForecast } from './ExampleForecast';
 
+/** Below this window height, the larger title pushes the description under the buttons. */
+const MIN_HEIGHT_FOR_DISPLAY_TITLE = 640;
+
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const account = useAppSelector(selectAccount);
+  const { height } = useWindowDimensions();
   return (
     <Screen
       footer={
@@ -37,7 +41,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
         <AppText variant="heading">Twelve Out</AppText>
       </View>
       <ExampleForecast />
-      <AppText variant="display" role="heading">
+      <AppText variant={height < MIN_HEIGHT_FOR_DISPLAY_TITLE ? 'title' : 'display'} role="heading">
         How fast could you be in 12 weeks?
       </AppText>
       <AppText color="textSecondary">

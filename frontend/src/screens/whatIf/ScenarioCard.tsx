@@ -48,6 +48,6 @@ export function ScenarioCard({ result, baseForecast }: ScenarioCardProps): React
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },
-  header: { flexDirection: 'row', alignItems: 'center' },
-  label: { flex: 1 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  label: { flexGrow: 1 },
 });
