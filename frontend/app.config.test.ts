@@ -33,6 +33,7 @@ describe('the resolved config', () => {
     // expo-dev-client adds the local network key, and removes it from release builds.
     expect(usageKeys.sort()).toEqual([
       'NSHealthShareUsageDescription',
+      'NSHealthUpdateUsageDescription',
       'NSLocalNetworkUsageDescription',
     ]);
   });

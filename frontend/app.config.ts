@@ -90,7 +90,8 @@ const config: ExpoConfig = {
       {
         NSHealthShareUsageDescription:
           'Twelve Out reads the distance and time of your runs to forecast your race times.',
-        NSHealthUpdateUsageDescription: false,
+        // App Store Connect requires this text even of an app that only reads.
+        NSHealthUpdateUsageDescription: 'Twelve Out never writes to Health.',
         background: false,
       },
     ],
