@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import * as HealthConnect from 'react-native-health-connect';
 
 import { computeHealthImport } from '../../domain/healthImport';
@@ -38,6 +39,7 @@ async function importSessions(records) {
 }
 
 beforeEach(() => {
+  AppState.currentState = 'active';
   healthConnect.getSdkStatus.mockResolvedValue(3);
   healthConnect.initialize.mockResolvedValue(true);
   grantPermissions('ExerciseSession', 'Distance');
@@ -118,9 +120,20 @@ test('a service failure rejects, instead of reporting a run with no distance', a
   });
 });
 
+test('defers a read in the background without that permission', async () => {
+  AppState.currentState = 'background';
+
+  expect(await healthStore.readWorkouts(since, null)).toEqual({ status: 'deferred' });
+});
+
 test('reports the deletions on every page of changes', async () => {
+  const { changeToken } = await healthStore.readWorkouts(since, null);
   const pagesByToken = {
-    first: { deletionChanges: [{ recordId: 'a' }], hasMore: true, nextChangesToken: 'second' },
+    'new-token': {
+      deletionChanges: [{ recordId: 'a' }],
+      hasMore: true,
+      nextChangesToken: 'second',
+    },
     second: { deletionChanges: [{ recordId: 'b' }] },
   };
   healthConnect.getChanges.mockImplementation(async ({ changesToken }) => ({
@@ -128,20 +141,37 @@ test('reports the deletions on every page of changes', async () => {
     ...pagesByToken[changesToken],
   }));
 
-  expect(await healthStore.readWorkouts(since, 'first')).toMatchObject({
+  expect(await healthStore.readWorkouts(since, changeToken)).toMatchObject({
     deletedExternalIds: ['a', 'b'],
-    changeToken: 'new-token',
   });
 });
 
-test('replaces an expired change token', async () => {
-  healthConnect.getChanges.mockResolvedValueOnce({
-    ...emptyChanges,
-    changesTokenExpired: true,
-    nextChangesToken: '',
+describe('after the change token has expired', () => {
+  const earlierSession = { ...createSession('earlier'), startTime: '2027-03-02T06:00:00Z' };
+  const laterSession = createSession('later');
+
+  async function readRemainingSessions(records) {
+    healthConnect.readRecords.mockResolvedValue({ records: [earlierSession, laterSession] });
+    const { changeToken } = await healthStore.readWorkouts(since, null);
+    healthConnect.readRecords.mockResolvedValue({ records });
+    healthConnect.getChanges
+      .mockResolvedValueOnce({ ...emptyChanges, changesTokenExpired: true, nextChangesToken: '' })
+      .mockResolvedValueOnce({ ...emptyChanges, nextChangesToken: 'replacement' });
+    return healthStore.readWorkouts(since, changeToken);
+  }
+
+  test('the next read uses a new token', async () => {
+    const { changeToken } = await readRemainingSessions([]);
+    await healthStore.readWorkouts(since, changeToken);
+
+    expect(healthConnect.getChanges.mock.lastCall[0].changesToken).toBe('replacement');
   });
 
-  expect(await healthStore.readWorkouts(since, 'expired')).toMatchObject({
-    changeToken: 'new-token',
+  test('a session that is gone is reported as deleted', async () => {
+    expect((await readRemainingSessions([earlierSession])).deletedExternalIds).toEqual(['later']);
+  });
+
+  test('a session from before the readable history is not reported as deleted', async () => {
+    expect((await readRemainingSessions([laterSession])).deletedExternalIds).toEqual([]);
   });
 });

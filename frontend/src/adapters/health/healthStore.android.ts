@@ -1,7 +1,7 @@
+import { AppState } from 'react-native';
 import {
   aggregateRecord,
   ExerciseType,
-  getChanges,
   getGrantedPermissions,
   getSdkStatus,
   initialize,
@@ -12,6 +12,7 @@ import {
 } from 'react-native-health-connect';
 
 import type { Workout } from '../../domain/healthImport';
+import { readDeletions } from './healthConnectDeletions';
 import type { HealthPermission, HealthStore } from './types';
 
 type ExerciseSession = RecordResult<'ExerciseSession'>;
@@ -25,12 +26,15 @@ async function initializeClient(): Promise<boolean> {
   return (await getSdkStatus()) === SdkAvailabilityStatus.SDK_AVAILABLE && initialize();
 }
 
-async function getPermission(): Promise<HealthPermission> {
+async function hasPermissions(recordTypes: readonly string[]): Promise<boolean> {
   const permissions = await getGrantedPermissions();
-  const isGranted = REQUIRED_RECORD_TYPES.every((recordType) =>
+  return recordTypes.every((recordType) =>
     permissions.some((permission) => permission.recordType === recordType),
   );
-  return isGranted ? 'granted' : 'denied';
+}
+
+async function getPermission(): Promise<HealthPermission> {
+  return (await hasPermissions(REQUIRED_RECORD_TYPES)) ? 'granted' : 'denied';
 }
 
 async function readRunningSessions(since: Date): Promise<ExerciseSession[]> {
@@ -83,18 +87,6 @@ async function readRunningWorkouts(since: Date): Promise<Workout[]> {
   return workouts;
 }
 
-/** Without a `changesToken`, or with an expired one, this only starts a new change log. */
-async function readDeletions(
-  changesToken?: string,
-): Promise<{ deletedExternalIds: string[]; changeToken: string }> {
-  const page = await getChanges({ recordTypes: ['ExerciseSession'], changesToken });
-  if (page.changesTokenExpired) return readDeletions();
-  const deletedExternalIds = page.deletionChanges.map((change) => change.recordId);
-  if (!page.hasMore) return { deletedExternalIds, changeToken: page.nextChangesToken };
-  const rest = await readDeletions(page.nextChangesToken);
-  return { ...rest, deletedExternalIds: [...deletedExternalIds, ...rest.deletedExternalIds] };
-}
-
 /** Reads Health Connect. */
 export const healthStore: HealthStore = {
   async requestPermission() {
@@ -111,7 +103,11 @@ export const healthStore: HealthStore = {
   async readWorkouts(since, changeToken) {
     if (!(await initializeClient())) return { status: 'unavailable' };
     if ((await getPermission()) === 'denied') return { status: 'denied' };
-    const deletions = await readDeletions(changeToken ?? undefined);
-    return { status: 'read', workouts: await readRunningWorkouts(since), ...deletions };
+    const isInBackground = AppState.currentState === 'background';
+    if (isInBackground && !(await hasPermissions(['BackgroundAccessPermission']))) {
+      return { status: 'deferred' };
+    }
+    const workouts = await readRunningWorkouts(since);
+    return { status: 'read', workouts, ...(await readDeletions(changeToken, workouts)) };
   },
 };

@@ -8,6 +8,7 @@ jest.mock('@kingstinct/react-native-healthkit', () => ({
   WorkoutActivityType: { running: 37 },
   getRequestStatusForAuthorization: jest.fn(),
   isHealthDataAvailable: jest.fn(),
+  isProtectedDataAvailable: jest.fn(),
   queryWorkoutSamples: jest.fn(),
   queryWorkoutSamplesWithAnchor: jest.fn(),
   requestAuthorization: jest.fn(),
@@ -30,6 +31,7 @@ async function importSamples(samples) {
 }
 
 beforeEach(() => {
+  healthKit.isProtectedDataAvailable.mockReturnValue(true);
   healthKit.isHealthDataAvailable.mockReturnValue(true);
   healthKit.getRequestStatusForAuthorization.mockResolvedValue(2);
   healthKit.queryWorkoutSamples.mockResolvedValue([]);
@@ -52,6 +54,12 @@ test('is unavailable on a device without Health', async () => {
 
   expect(await healthStore.requestPermission()).toBe('unavailable');
   expect(await healthStore.readWorkouts(since, null)).toEqual({ status: 'unavailable' });
+});
+
+test('defers the read while the phone is locked', async () => {
+  healthKit.isProtectedDataAvailable.mockReturnValue(false);
+
+  expect(await healthStore.readWorkouts(since, null)).toEqual({ status: 'deferred' });
 });
 
 test('does not query before the prompt has been shown', async () => {
@@ -93,7 +101,7 @@ test('reports the deletions since the previous anchor', async () => {
   expect(result).toMatchObject({ deletedExternalIds: ['deleted'], changeToken: 'next-anchor' });
 });
 
-test('rejects while the phone is locked, instead of reporting no runs', async () => {
+test('rejects when a query fails, instead of reporting no runs', async () => {
   healthKit.queryWorkoutSamples.mockRejectedValue(new Error('Protected data is inaccessible'));
 
   await expect(healthStore.readWorkouts(since, null)).rejects.toThrow('inaccessible');

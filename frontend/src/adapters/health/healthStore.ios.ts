@@ -2,6 +2,7 @@ import {
   AuthorizationRequestStatus,
   getRequestStatusForAuthorization,
   isHealthDataAvailable,
+  isProtectedDataAvailable,
   queryWorkoutSamples,
   queryWorkoutSamplesWithAnchor,
   requestAuthorization,
@@ -13,7 +14,7 @@ import type { HealthStore } from './types';
 const PERMISSIONS = { toRead: ['HKWorkoutTypeIdentifier'] } as const;
 const NO_LIMIT = 0;
 
-/** Reads HealthKit. Queries reject while the phone is locked, because its store is encrypted. */
+/** Reads HealthKit. */
 export const healthStore: HealthStore = {
   async requestPermission() {
     if (!isHealthDataAvailable()) return 'unavailable';
@@ -23,6 +24,8 @@ export const healthStore: HealthStore = {
 
   async readWorkouts(since, changeToken) {
     if (!isHealthDataAvailable()) return { status: 'unavailable' };
+    // The store is encrypted while the phone is locked.
+    if (!isProtectedDataAvailable()) return { status: 'deferred' };
     // A query can crash the app if the prompt has never been shown on this phone.
     const requestStatus = await getRequestStatusForAuthorization(PERMISSIONS);
     if (requestStatus !== AuthorizationRequestStatus.unnecessary) return { status: 'denied' };

@@ -12,6 +12,8 @@ export type HealthReadResult =
       deletedExternalIds: string[];
       changeToken: string | null;
     }
+  /** The phone is locked, or does not allow a read in the background. A later read can succeed. */
+  | { status: 'deferred' }
   | { status: 'denied' }
   | { status: 'unavailable' };
 

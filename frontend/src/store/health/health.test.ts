@@ -90,6 +90,14 @@ test('a refused permission sets the connection to denied', async () => {
   expect(selectConnection(store.getState(), 'health')?.status).toBe('denied');
 });
 
+test('a read that a locked phone defers changes nothing', async () => {
+  const { adapters, store } = await importWorkouts([WORKOUT]);
+  const snapshot = selectSnapshot(store.getState());
+  jest.spyOn(adapters.health, 'readWorkouts').mockResolvedValue({ status: 'deferred' });
+  await store.dispatch(refreshHealth());
+  expect(selectSnapshot(store.getState())).toEqual(snapshot);
+});
+
 test('a read that ends after Health is turned off leaves it off', async () => {
   const { adapters, store } = await importWorkouts([]);
   const { readWorkouts } = adapters.health;

@@ -13,7 +13,7 @@ import { selectIsHealthEnabled } from './selectors';
 
 export type HealthImportOutcome =
   | { status: 'imported'; runCount: number; newRunCount: number; skippedCount: number }
-  /** `dropped`: the runner signed out or turned Health off during the read. */
+  /** `dropped`: the read was deferred, or the runner signed out or turned Health off during it. */
   | { status: 'denied' | 'unavailable' | 'failed' | 'dropped' };
 
 type WorkoutBatch = Extract<HealthReadResult, { status: 'read' }>;
@@ -87,6 +87,7 @@ function importWorkouts(shouldPrompt: boolean): AppThunk<Promise<HealthImportOut
   return async (dispatch, getState) => {
     const { epoch } = getState().account;
     const result = await dispatch(readHealthStore(shouldPrompt));
+    if (result.status === 'deferred') return { status: 'dropped' };
     let outcome: HealthImportOutcome = { status: 'dropped' };
     const isSaved = await dispatch(
       commitEdit(async (context) => {
