@@ -132,13 +132,17 @@ export function listMondayNotifications(inputs: {
   user: User;
   now: Timestamp;
   hasAutomaticImports: boolean;
+  /** The last read of Health, if Health is imported automatically. */
+  healthReadAt: Timestamp | null;
 }): MondayNotification[] {
-  const { reports, user, now, hasAutomaticImports } = inputs;
+  const { reports, user, now, hasAutomaticImports, healthReadAt } = inputs;
   const pendingWeekStart = getPendingWeekStart(now);
   // Before 08:00 on a Monday, both last week's report and the new week's are pending.
   const pendingReports = reports.filter((report) => report.weekStart >= pendingWeekStart);
   const [nextReport] = pendingReports;
   if (!nextReport) return [];
+  const isWeekUnread = healthReadAt !== null && toLocalDate(healthReadAt) < nextReport.weekStart;
+  if (isWeekUnread && nextReport.runCount === 0) return [];
   const weekCount = hasAutomaticImports ? 1 : 1 + LATER_WEEK_COUNT;
   return Array.from({ length: weekCount }, (_, index) => {
     const report = pendingReports[index];

@@ -46,11 +46,22 @@ test('only a notification for the same time replaces an earlier one', async () =
   expect(ids[2]).not.toBe(ids[0]);
 });
 
-test('cancels pending notifications, and leaves a delivered one', async () => {
-  await createNotifeeNotifier().cancel();
+describe('with notifications pending for 8 and 15 March', () => {
+  const pendingIds = ['monday-2027-03-08T08:00:00.000Z', 'monday-2027-03-15T08:00:00.000Z'];
 
-  expect(notifee.cancelTriggerNotifications).toHaveBeenCalledWith();
-  expect(notifee.cancelAllNotifications).not.toHaveBeenCalled();
+  beforeEach(() => notifee.getTriggerNotificationIds.mockResolvedValue(pendingIds));
+
+  test('cancels both', async () => {
+    await createNotifeeNotifier().cancel();
+
+    expect(notifee.cancelTriggerNotification.mock.calls.flat()).toEqual(pendingIds);
+  });
+
+  test('keeps the one that is overdue when cancelling those after 08:05', async () => {
+    await createNotifeeNotifier().cancel(new Date('2027-03-08T08:05:00Z'));
+
+    expect(notifee.cancelTriggerNotification.mock.calls.flat()).toEqual([pendingIds[1]]);
+  });
 });
 
 test.each(['onForegroundEvent', 'onBackgroundEvent'])('%s reports only presses', async (name) => {

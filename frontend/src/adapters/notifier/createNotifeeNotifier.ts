@@ -13,6 +13,11 @@ import type { Notifier } from './types';
 const TITLE = 'Your week in running';
 const CHANNEL = { id: 'monday-report', name: 'Monday report' };
 
+/** Ids sort in the order of their delivery times. */
+function createNotificationId(deliverAt: Date): string {
+  return `monday-${deliverAt.toISOString()}`;
+}
+
 function isAllowed({ authorizationStatus }: NotificationSettings): boolean {
   return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 }
@@ -34,7 +39,7 @@ export function createNotifeeNotifier(): Notifier {
       const channelId = await notifee.createChannel(CHANNEL);
       await notifee.createTriggerNotification(
         {
-          id: `monday-${deliverAt.toISOString()}`,
+          id: createNotificationId(deliverAt),
           title: TITLE,
           body: text,
           android: {
@@ -53,7 +58,11 @@ export function createNotifeeNotifier(): Notifier {
         },
       );
     },
-    cancel: () => notifee.cancelTriggerNotifications(),
+    async cancel(after) {
+      const pendingIds = await notifee.getTriggerNotificationIds();
+      const cancelledIds = pendingIds.filter((id) => !after || id > createNotificationId(after));
+      await Promise.all(cancelledIds.map((id) => notifee.cancelTriggerNotification(id)));
+    },
     subscribeToPresses(listener) {
       pressListeners.add(listener);
       return () => pressListeners.delete(listener);

@@ -119,6 +119,24 @@ describe('the schedule', () => {
     expect(await runner.getScheduled()).toHaveLength(1);
   });
 
+  test('claims no empty week while a locked phone has kept Health unread', async () => {
+    const runner = await createNotifiedRunner();
+    await runner.store.dispatch(purchasePlan('yearly'));
+    await runner.store.dispatch(connectHealth());
+    jest.spyOn(runner.adapters.health, 'readWorkouts').mockResolvedValue({ status: 'deferred' });
+    await runner.openAppAt('2027-03-14T03:00:00Z');
+    expect(await runner.getScheduled()).toEqual([]);
+  });
+
+  test("leaves this morning's notification to arrive late", async () => {
+    const runner = await createNotifiedRunner();
+    await runner.getScheduled();
+    const cancel = jest.spyOn(runner.adapters.notifier, 'cancel');
+    await runner.openAppAt('2027-03-08T08:05:00Z');
+    await runner.getScheduled();
+    expect(cancel).toHaveBeenLastCalledWith(new Date('2027-03-08T08:05:00Z'));
+  });
+
   test('is renewed by a data change alone', async () => {
     const runner = await createNotifiedRunner();
     await runner.addRunAt('2027-03-04T12:00:00Z', { durationS: 3600 });

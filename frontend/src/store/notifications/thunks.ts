@@ -1,6 +1,6 @@
 import { listMondayNotifications } from '../../domain/weeklyReport';
 import { selectDeviceState, selectUser } from '../data/selectors';
-import { selectHasAutomaticImports } from '../health/selectors';
+import { selectHasAutomaticImports, selectIsHealthEnabled } from '../health/selectors';
 import { updateUser } from '../settings/thunks';
 import { reportFailure } from '../toast/thunks';
 import type { AppThunk } from '../types';
@@ -13,15 +13,20 @@ export function rescheduleNotifications(): AppThunk<Promise<void>> {
       const { notifier } = adapters;
       const hasPermission = await notifier.hasPermission();
       dispatch(notificationPermissionRead(hasPermission));
-      await notifier.cancel();
       const state = getState();
       const user = selectUser(state);
-      if (!user?.notifyMonday || !hasPermission) return;
+      if (!user?.notifyMonday || !hasPermission) return notifier.cancel();
+      const now = adapters.getCurrentTime();
+      // Android's alarm is inexact, so this morning's notification may still be on its way.
+      await notifier.cancel(now);
+      const { weeklyReports, healthReadAt } = selectDeviceState(state);
+      const hasAutomaticImports = selectHasAutomaticImports(state);
       const notifications = listMondayNotifications({
-        reports: selectDeviceState(state).weeklyReports,
+        reports: weeklyReports,
         user,
-        now: adapters.getCurrentTime().toISOString(),
-        hasAutomaticImports: selectHasAutomaticImports(state),
+        now: now.toISOString(),
+        hasAutomaticImports,
+        healthReadAt: hasAutomaticImports && selectIsHealthEnabled(state) ? healthReadAt : null,
       });
       for (const { text, deliverAt } of notifications) {
         await notifier.scheduleMonday(text, deliverAt);
