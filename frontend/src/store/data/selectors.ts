@@ -1,10 +1,8 @@
-import { createSelector } from '@reduxjs/toolkit';
-
 import type { DeviceState } from '../../database/deviceState';
 import type { Snapshot } from '../../database/snapshot';
 import { toLocalDate } from '../../domain/dates';
 import type { DistinctRun } from '../../domain/deduplication';
-import type { Connection, Forecast, Timestamp, Units, User } from '../../domain/records';
+import type { Connection, Forecast, LocalDate, Timestamp, Units, User } from '../../domain/records';
 import type { RootState } from '../types';
 
 export const selectStartupStatus = (state: RootState): RootState['data']['status'] =>
@@ -14,7 +12,7 @@ export const selectSnapshot = (state: RootState): Snapshot => state.data.snapsho
 
 export const selectNow = (state: RootState): Timestamp => state.data.now;
 
-export const selectToday = createSelector([selectNow], toLocalDate);
+export const selectToday = (state: RootState): LocalDate => toLocalDate(selectNow(state));
 
 /** Null until onboarding is complete. */
 export const selectUser = (state: RootState): User | null => selectSnapshot(state).user;
