@@ -1,13 +1,11 @@
 /** Runs the backend's dev entry on ports and a database of its own. */
-import { type ChildProcess, execFile, spawn } from 'node:child_process';
-import { once } from 'node:events';
+import { execFile } from 'node:child_process';
 import { resolve } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
 
+import { type ServerProcess, startServerProcess } from './serverProcess';
+
 const POETRY_ARGUMENTS = ['-C', resolve(__dirname, '../backend'), 'run', 'python', '-m', 'dev'];
-const STARTUP_TIMEOUT_MS = 120_000;
-const READINESS_POLL_INTERVAL_MS = 200;
 
 export type BackendEnvironment = Record<
   'DATABASE_URL' | 'DEV_HOST' | 'API_PORT' | 'S3_PORT' | 'SMTP_PORT',
@@ -15,9 +13,7 @@ export type BackendEnvironment = Record<
 >;
 export type BackendProcessName = 'api' | 'worker' | 'scheduler' | 'services';
 
-export interface BackendProcess {
-  stop(signal?: NodeJS.Signals): Promise<void>;
-}
+export type BackendProcess = Pick<ServerProcess, 'stop'>;
 
 /** Uses `apiPort` and the two ports after it, and a database on the server of DATABASE_URL. */
 export function createBackendEnvironment(name: string, apiPort: number): BackendEnvironment {
@@ -36,44 +32,29 @@ export function getApiUrl(environment: BackendEnvironment): string {
   return `http://${environment.DEV_HOST}:${environment.API_PORT}`;
 }
 
-async function runCommand(command: string, environment: BackendEnvironment): Promise<void> {
+export async function runBackendCommand(
+  command: string,
+  environment: BackendEnvironment,
+): Promise<void> {
   await promisify(execFile)('poetry', [...POETRY_ARGUMENTS, command], {
     env: { ...process.env, ...environment },
   });
 }
 
-function hasExited(child: ChildProcess): boolean {
-  return child.exitCode !== null || child.signalCode !== null;
-}
-
-async function waitUntilReady(child: ChildProcess, apiUrl: string): Promise<void> {
-  const deadline = Date.now() + STARTUP_TIMEOUT_MS;
-  while (!hasExited(child) && Date.now() < deadline) {
-    const response = await fetch(`${apiUrl}/ready`).catch(() => null);
-    if (response?.ok) return;
-    await sleep(READINESS_POLL_INTERVAL_MS);
-  }
-  child.kill();
-  throw new Error(`The API at ${apiUrl} exited or was not ready in ${STARTUP_TIMEOUT_MS} ms`);
+async function checkApiReadiness(environment: BackendEnvironment): Promise<void> {
+  const { ok, url, status } = await fetch(`${getApiUrl(environment)}/ready`);
+  if (!ok) throw new Error(`${url} returned ${status}`);
 }
 
 /** Starts one process of a prepared stack. For `api` it resolves once requests are served. */
-export async function startBackendProcess(
+export function startBackendProcess(
   name: BackendProcessName,
   environment: BackendEnvironment,
-): Promise<BackendProcess> {
-  const child = spawn('poetry', [...POETRY_ARGUMENTS, name], {
+): Promise<ServerProcess> {
+  return startServerProcess('poetry', [...POETRY_ARGUMENTS, name], {
     env: { ...process.env, ...environment },
-    stdio: ['ignore', 'ignore', 'inherit'],
+    checkReadiness: name === 'api' ? () => checkApiReadiness(environment) : undefined,
   });
-  const exit = once(child, 'exit');
-  if (name === 'api') await waitUntilReady(child, getApiUrl(environment));
-  return {
-    async stop(signal = 'SIGTERM') {
-      child.kill(signal);
-      await exit;
-    },
-  };
 }
 
 /** Starts `processNames` on an empty database. Stopping the result also drops that database. */
@@ -85,11 +66,11 @@ export async function startBackend(
 
   async function stop(signal?: NodeJS.Signals): Promise<void> {
     await Promise.all(processes.map((backendProcess) => backendProcess.stop(signal)));
-    await runCommand('drop', environment);
+    await runBackendCommand('drop', environment);
   }
 
-  await runCommand('drop', environment);
-  await runCommand('prepare', environment);
+  await runBackendCommand('drop', environment);
+  await runBackendCommand('prepare', environment);
   try {
     for (const name of processNames) processes.push(await startBackendProcess(name, environment));
   } catch (error) {

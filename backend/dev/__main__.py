@@ -27,7 +27,7 @@ from twelveout.tasks import create_worker
 
 def create_runtime(dev_settings: DevSettings) -> DevRuntime:
     keys = load_keys()
-    return DevRuntime(create_settings(dev_settings, keys), keys)
+    return DevRuntime(create_settings(dev_settings, keys), keys, dev_settings.stand_in_redis_url)
 
 
 def prepare_stack(dev_settings: DevSettings) -> None:

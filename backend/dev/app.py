@@ -5,6 +5,7 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from dev.activity_consent import router as consent_router
 from dev.activity_runs import router as runs_router
+from dev.benchmark import router as benchmark_router
 from dev.runtime import CurrentDevRuntime, DevRuntime
 from dev.settings import ACTIVITY_PROVIDER_PATH
 from tests.fakes.activity_api import create_provider_app
@@ -61,7 +62,7 @@ def refund_subscription(
 
 def create_dev_app(runtime: DevRuntime) -> FastAPI:
     app = create_app(runtime)
-    for dev_router in (router, consent_router, runs_router):
+    for dev_router in (benchmark_router, router, consent_router, runs_router):
         app.include_router(dev_router)
     app.mount(ACTIVITY_PROVIDER_PATH, create_provider_app(runtime.activity_provider))
     app.add_middleware(

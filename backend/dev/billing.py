@@ -5,9 +5,7 @@ from redis import Redis, RedisError
 
 from twelveout.billing.verifier import VerifiedPurchase
 from twelveout.errors import ReceiptRejectedError, ServiceUnavailableError
-from twelveout.runtime import REDIS_TIMEOUTS
 from twelveout.schemas import Identifier, Schema, Timestamp
-from twelveout.settings import Settings
 from twelveout.sync.records import Plan
 
 RECEIPT_PREFIX = "dev-receipt:"
@@ -22,9 +20,9 @@ class DevReceipt(Schema):
 class FakeReceiptVerifier:
     """Keeps refunds in Redis, so that API processes and the worker agree."""
 
-    def __init__(self, settings: Settings) -> None:
-        self._redis = Redis.from_url(settings.redis_url.get_secret_value(), **REDIS_TIMEOUTS)
-        self._refunds_key = f"{settings.redis_namespace}:refunded-receipts"
+    def __init__(self, redis: Redis, namespace: str) -> None:
+        self._redis = redis
+        self._refunds_key = f"{namespace}:refunded-receipts"
 
     def verify_receipt(self, receipt: str) -> VerifiedPurchase:
         if not receipt.startswith(RECEIPT_PREFIX):

@@ -17,6 +17,8 @@ class DevSettings(BaseSettings):
     # No host: the local Unix socket, where a default installation needs no password.
     database_url: str = "postgresql:///twelveout_dev"
     redis_url: str = "redis://localhost:6379/0"
+    # Keeps the fake store and activity service running while redis_url is down.
+    stand_in_redis_url: str | None = None
     # This computer's address as the app sees it. Any other value opens the API to the network.
     dev_host: str = LOOPBACK
     api_port: int = 8000

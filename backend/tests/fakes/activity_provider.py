@@ -8,9 +8,6 @@ from typing import Any, Literal
 
 from redis import Redis
 
-from twelveout.runtime import REDIS_TIMEOUTS
-from twelveout.settings import Settings
-
 CLIENT_ID = "dev-activity-client"
 CLIENT_SECRET = "dev-activity-secret"
 SUBSCRIPTION_ID = 120475
@@ -68,9 +65,9 @@ def create_deauthorization_event(athlete_id: int) -> Json:
 class FakeActivityProvider:
     """Codes and tokens have the form `<athlete id>.<random>`."""
 
-    def __init__(self, settings: Settings) -> None:
-        self._redis = Redis.from_url(settings.redis_url.get_secret_value(), **REDIS_TIMEOUTS)
-        self._prefix = f"{settings.redis_namespace}:fake-activity-provider"
+    def __init__(self, redis: Redis, namespace: str) -> None:
+        self._redis = redis
+        self._prefix = f"{namespace}:fake-activity-provider"
 
     def save_activity(self, activity: Json) -> Json:
         """Store activity, and return the event that the service would send."""

@@ -5,7 +5,7 @@ import path from 'node:path';
 export async function withTemporaryDirectory<Result>(
   task: (directory: string) => Promise<Result>,
 ): Promise<Result> {
-  const directory = await mkdtemp(path.join(tmpdir(), 'twelve-out-benchmark-'));
+  const directory = await mkdtemp(path.join(tmpdir(), 'twelve-out-'));
   try {
     return await task(directory);
   } finally {
