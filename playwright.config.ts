@@ -38,7 +38,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     actionTimeout: 15_000,
-    locale: 'en-GB',
+    locale: 'en-US',
     timezoneId: 'UTC',
     trace: 'retain-on-failure',
     launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },

@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 
 import { declareCatalogueTests } from './catalogue';
 import { PROFILES } from './catalogue/profiles';

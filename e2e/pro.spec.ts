@@ -44,6 +44,16 @@ test('10 km more each week forecasts 94% of the time today', async ({ page }) =>
   await expect(getScreen(page)).toContainText('30 s faster');
 });
 
+test("the chart follows a drag, and shows that week's target", async ({ page }) => {
+  await subscribe(page);
+
+  await getScreen(page)
+    .getByText('Week 4', { exact: true })
+    .dragTo(getScreen(page).getByText('Week 8', { exact: true }), { force: true });
+
+  await expect(getScreen(page)).toContainText('Week 8 · 47:54');
+});
+
 test('switching to miles changes the paces in Plan, and not the times', async ({ page }) => {
   const rows = getButton(page, /^Week \d+,/);
   await subscribe(page);

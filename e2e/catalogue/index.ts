@@ -23,8 +23,8 @@ const GROUPS = [
 async function waitForState(page: Page, { text }: ScreenState): Promise<void> {
   const layers = page.getByRole('main').or(page.getByRole('dialog')).or(page.getByRole('alert'));
   const element = layers.getByText(text).last();
+  await expect(element).toBeVisible();
   await element.scrollIntoViewIfNeeded();
-  await expect(element).toBeInViewport();
   // Sheets fade in. Only spinners animate forever.
   await page.waitForFunction(() =>
     document.getAnimations().every((animation) => animation.effect?.getTiming().iterations !== 1),

@@ -89,8 +89,8 @@ export const ONBOARDING_GROUPS: StateGroup[] = [
       {
         name: 'health-denied',
         text: 'Health access is denied',
-        async enter(page) {
-          await openSourceStep(page);
+        async enter(page, { answers }) {
+          await openSourceStep(page, answers.goal, answers.units);
           await importInMode(page, 'denied');
         },
       },
@@ -107,7 +107,7 @@ export const ONBOARDING_GROUPS: StateGroup[] = [
       },
       {
         name: 'health-imported',
-        text: 'Your best run',
+        text: 'Imported 24 runs',
         enter: (page) => importInMode(page, 'runs'),
       },
       {

@@ -1,4 +1,4 @@
-import { dragSlider, fillField, openTab, pressButtons } from '../support/controls';
+import { dragSlider, fillField, getButton, openTab, pressButtons } from '../support/controls';
 import { runDevAction } from '../support/device';
 import { fillDuration } from '../support/flows';
 import { loadHistory } from './profiles';
@@ -32,7 +32,11 @@ export const PRO_GROUPS: StateGroup[] = [
       {
         name: 'home-pro',
         text: 'Week 5 of 12',
-        enter: (page, profile) => loadHistory(page, profile, 'inWeek5', 'pro'),
+        async enter(page, profile) {
+          await loadHistory(page, profile, 'inWeek5', 'pro');
+          await pressButtons(page, 'Dismiss');
+          await getButton(page, 'Dismiss').waitFor({ state: 'hidden' });
+        },
       },
       { name: 'progress', text: 'Your progress', enter: (page) => pressButtons(page, /Progress/) },
       {
@@ -55,10 +59,12 @@ export const PRO_GROUPS: StateGroup[] = [
       {
         name: 'what-if',
         text: 'What if you ran more?',
-        async enter(page) {
-          await dragSlider(page, 7);
-          await pressButtons(page, 'Save scenario');
-        },
+        enter: (page) => dragSlider(page, 10),
+      },
+      {
+        name: 'what-if-saved',
+        text: 'Scenario saved',
+        enter: (page) => pressButtons(page, 'Save scenario'),
       },
       {
         name: 'what-if-steep',
@@ -70,13 +76,30 @@ export const PRO_GROUPS: StateGroup[] = [
         text: 'Your goal time',
         async enter(page, profile) {
           await pressButtons(page, 'Enter a goal time');
-          await fillDuration(page, profile.goalTime);
+          await fillDuration(page, profile.goalTimes.reachable);
         },
       },
       {
         name: 'goal-time-reachable',
         text: 'a week more than now',
         enter: (page) => pressButtons(page, 'See what it takes'),
+      },
+      {
+        name: 'goal-time-error',
+        text: 'Your goal time',
+        async enter(page) {
+          await pressButtons(page, 'Change goal time');
+          await fillDuration(page, '1:00');
+          await pressButtons(page, 'See what it takes');
+        },
+      },
+      {
+        name: 'goal-time-out-of-reach',
+        text: '12 weeks is not enough',
+        async enter(page, profile) {
+          await fillDuration(page, profile.goalTimes.outOfReach);
+          await pressButtons(page, 'See what it takes');
+        },
       },
       {
         name: 'what-if-capped',
@@ -95,12 +118,14 @@ export const PRO_GROUPS: StateGroup[] = [
     name: 'Pro behind the plan',
     states: [
       {
+        name: 'home-monday-report',
+        text: 'Monday report',
+        enter: (page, profile) => loadHistory(page, profile, 'behindPlan', 'pro'),
+      },
+      {
         name: 'progress-behind',
         text: 'Behind plan',
-        async enter(page, profile) {
-          await loadHistory(page, profile, 'behindPlan', 'pro');
-          await pressButtons(page, /Progress/);
-        },
+        enter: (page) => pressButtons(page, /Progress/),
       },
       {
         name: 'progress-needs-effort',

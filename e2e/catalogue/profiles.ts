@@ -10,8 +10,7 @@ export interface RunnerProfile {
   race: Performance;
   /** What the runner chooses and types in onboarding. */
   answers: { units: RegExp; goal: RegExp; run: TypedRun; weeklyDistance: number };
-  /** A goal time that more weekly distance can reach. */
-  goalTime: string;
+  goalTimes: { reachable: string; outOfReach: string };
 }
 
 export const PROFILES = {
@@ -24,7 +23,7 @@ export const PROFILES = {
       run: { distance: 10, time: '52:00' },
       weeklyDistance: 30,
     },
-    goalTime: '22:30',
+    goalTimes: { reachable: '22:30', outOfReach: '19:59' },
   },
   // This race predicts 10:32:55, as wide as a time gets.
   'marathon-mi': {
@@ -36,7 +35,7 @@ export const PROFILES = {
       run: { distance: 13.11, time: '5:03:34' },
       weeklyDistance: 15,
     },
-    goalTime: '9:33:00',
+    goalTimes: { reachable: '9:33:00', outOfReach: '8:00:00' },
   },
 } satisfies Record<string, RunnerProfile>;
 

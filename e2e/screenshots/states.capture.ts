@@ -13,7 +13,9 @@ async function captureState(page: Page, pathPrefix: string): Promise<void> {
 
   const topLayer = page.getByRole('main').or(page.getByRole('dialog')).last();
   const scrollView = await topLayer.evaluateHandle((layer) =>
-    [...layer.querySelectorAll('div')].find((div) => getComputedStyle(div).overflowY === 'auto'),
+    [...layer.querySelectorAll('div')].findLast(
+      (div) => getComputedStyle(div).overflowY === 'auto',
+    ),
   );
   const scrollDistance = await scrollView.evaluate((element) => {
     if (!element) return 0;
@@ -22,6 +24,7 @@ async function captureState(page: Page, pathPrefix: string): Promise<void> {
     return element.scrollTop - initialOffset;
   });
   if (scrollDistance > MIN_SCROLL_DISTANCE) {
+    await page.evaluate(() => new Promise(requestAnimationFrame));
     await page.screenshot({ path: `${pathPrefix}.end.png` });
   }
   await scrollView.evaluate((element, distance) => {
@@ -29,19 +32,12 @@ async function captureState(page: Page, pathPrefix: string): Promise<void> {
   }, scrollDistance);
 }
 
-for (const [phoneName, { viewport, insets }] of Object.entries(PHONES)) {
+for (const [phoneName, phone] of Object.entries(PHONES)) {
   for (const [profileName, profile] of Object.entries(PROFILES)) {
     const variantName = `${phoneName}-${profileName}`;
 
     test.describe(variantName, () => {
-      test.use({ viewport });
-
-      test.beforeEach(async ({ page }) => {
-        const session = await page.context().newCDPSession(page);
-        await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
-        // The app measures the insets when it starts.
-        await page.reload();
-      });
+      test.use(phone);
 
       declareCatalogueTests(profile, (page, stateName) =>
         captureState(page, `${SCREENSHOT_DIRECTORY}/${variantName}/${stateName}`),

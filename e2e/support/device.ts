@@ -3,12 +3,23 @@ import type { BrowserContext, Page } from '@playwright/test';
 import type { DevActions } from '../../frontend/dev/actions';
 import type { DevOptions } from '../../frontend/dev/options';
 
+export interface SafeAreaInsets {
+  top: number;
+  bottom: number;
+}
+
 /** Opens the app in `context`. A new context is a fresh install on another phone. */
-export async function openApp(context: BrowserContext, options: DevOptions): Promise<Page> {
+export async function openApp(
+  context: BrowserContext,
+  options: DevOptions,
+  insets: SafeAreaInsets,
+): Promise<Page> {
   await context.addInitScript((devOptions) => {
     globalThis.twelveOutDevOptions = devOptions;
   }, options);
   const page = await context.newPage();
+  const session = await context.newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.goto('/');
   return page;
 }

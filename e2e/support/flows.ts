@@ -23,8 +23,14 @@ export async function fillRun(page: Page, { distance, time }: TypedRun): Promise
 }
 
 /** From Welcome to the step that asks where the first run comes from. */
-export async function openSourceStep(page: Page, goal = /^10K/): Promise<void> {
-  await pressButtons(page, 'Get started', 'Continue');
+export async function openSourceStep(
+  page: Page,
+  goal = /^10K/,
+  units = /^Kilometres/,
+): Promise<void> {
+  await pressButtons(page, 'Get started');
+  await selectOption(page, units);
+  await pressButtons(page, 'Continue');
   await selectOption(page, goal);
   await pressButtons(page, 'Continue');
 }
