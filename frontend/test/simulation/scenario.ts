@@ -22,7 +22,7 @@ export function generateEdits(seed: number, count: number) {
 /** Commits `edit` through the app's own thunks. Resolves to false if it was not saved. */
 export function applyEdit(device: Device, edit: ReturnType<typeof generateEdits>[number]) {
   const { dispatch } = device.store;
-  const { runs } = getSnapshot(device);
+  const runs = getSnapshot(device).runs.filter(({ source }) => source === 'manual');
   const run = runs[edit.runIndex % runs.length];
   const entry = createTodayEntry(device, 2400 + edit.amount * 20);
   if (!run) return dispatch(addRun(entry));
