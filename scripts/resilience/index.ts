@@ -89,18 +89,15 @@ async function testResilience(stack: Stack): Promise<void> {
   console.log(`None of ${writeCount} acknowledged writes and ${webhookCount} webhooks was lost.`);
 }
 
-function rejectOnInterrupt(): Promise<never> {
-  return new Promise((_, reject) => {
-    for (const signal of ['SIGINT', 'SIGTERM']) {
-      process.on(signal, () => reject(new Error(`Interrupted by ${signal}`)));
-    }
-  });
-}
+// Registered before any server starts, so that an interrupt during start-up also cleans up.
+const interruptSignal = new Promise<NodeJS.Signals>((resolve) => {
+  process.on('SIGINT', resolve).on('SIGTERM', resolve);
+});
 
 function runBoundedTest(stack: Stack): Promise<void> {
   return Promise.race([
     runWithTimeout(() => testResilience(stack), TEST_TIMEOUT_MS),
-    rejectOnInterrupt(),
+    interruptSignal.then((signal) => Promise.reject(new Error(`Interrupted by ${signal}`))),
   ]);
 }
 
