@@ -12,14 +12,16 @@ export interface SafeAreaInsets {
 export async function openApp(
   context: BrowserContext,
   options: DevOptions,
-  insets: SafeAreaInsets,
+  insets?: SafeAreaInsets,
 ): Promise<Page> {
   await context.addInitScript((devOptions) => {
     globalThis.twelveOutDevOptions = devOptions;
   }, options);
   const page = await context.newPage();
-  const session = await context.newCDPSession(page);
-  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  if (insets) {
+    const session = await context.newCDPSession(page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  }
   await page.goto('/');
   return page;
 }

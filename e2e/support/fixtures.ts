@@ -14,7 +14,7 @@ interface Fixtures {
   isMenuHidden: boolean;
   /** `real` is for tests that sign in, because the backend's clock cannot be set. */
   clock: 'fixed' | 'real';
-  insets: SafeAreaInsets;
+  insets: SafeAreaInsets | undefined;
 }
 
 /** A Wednesday. The fixed clock starts here, and then runs at normal speed. */
@@ -23,7 +23,7 @@ const START_TIME_MS = Date.parse('2027-03-03T08:12:00Z');
 export const test = baseTest.extend<Fixtures>({
   isMenuHidden: [true, { option: true }],
   clock: ['fixed', { option: true }],
-  insets: [{ top: 0, bottom: 0 }, { option: true }],
+  insets: [undefined, { option: true }],
 
   // eslint-disable-next-line no-empty-pattern -- Playwright requires the destructuring pattern.
   account: async ({}, provide) => {
