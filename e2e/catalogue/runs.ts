@@ -130,7 +130,7 @@ export const RUN_GROUPS: StateGroup[] = [
         name: 'home-suspicious-import',
         text: 'Does this run look right?',
         async enter(page) {
-          await closeSheet(page);
+          await pressButtons(page, /^Keep \d/);
           await runDevAction(page, 'logHealthRun', { distanceM: 10_000, durationS: 1900 });
           await runDevAction(page, 'runBackgroundRefresh');
         },

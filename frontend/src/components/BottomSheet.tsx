@@ -10,6 +10,8 @@ interface BottomSheetProps {
   isVisible: boolean;
   title: string;
   onClose: () => void;
+  /** Called once the sheet has faded out. Android does not report this. */
+  onDismiss?: () => void;
   children: ReactNode;
   /** Fixed below the content, and above the keyboard. */
   footer?: ReactNode;
@@ -19,6 +21,7 @@ export function BottomSheet({
   isVisible,
   title,
   onClose,
+  onDismiss,
   children,
   footer,
 }: BottomSheetProps): ReactElement {
@@ -29,20 +32,15 @@ export function BottomSheet({
   return (
     <Modal
       visible={isVisible}
-      aria-label={title}
       animationType="fade"
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={onClose}
+      onDismiss={onDismiss}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          style={[styles.backdrop, backdropStyle]}
-        />
+        <Pressable aria-hidden onPress={onClose} style={[styles.backdrop, backdropStyle]} />
         <View onAccessibilityEscape={onClose} style={[styles.sheet, sheetStyle]}>
           <View style={styles.header}>
             <AppText variant="heading" role="heading" style={styles.title}>
@@ -51,7 +49,6 @@ export function BottomSheet({
             <IconButton icon="close" label="Close" color="textSecondary" onPress={onClose} />
           </View>
           <ScrollView
-            tabIndex={0}
             contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"
             indicatorStyle="white"

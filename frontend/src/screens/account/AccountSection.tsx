@@ -49,6 +49,7 @@ export function AccountSection(): ReactElement {
           question="Sign out?"
           message={describeSignOut(unsyncedCount)}
           confirmLabel={unsyncedCount > 0 ? 'Sign out anyway' : 'Yes, sign out'}
+          pendingDescription="Signing you out"
           onConfirm={clearPhone}
         />
       ) : (
@@ -59,6 +60,7 @@ export function AccountSection(): ReactElement {
           question="Erase your data?"
           message={`Your runs, forecasts and settings exist only on this phone, so they can't be brought back.${isPro ? ` ${SUBSCRIPTION_NOTE}` : ''}`}
           confirmLabel="Erase everything"
+          pendingDescription="Erasing your data"
           onConfirm={clearPhone}
         />
       )}
@@ -70,6 +72,7 @@ export function AccountSection(): ReactElement {
           question="Delete your account?"
           message={`Your runs, forecasts and settings are removed for good, from the cloud and from every device. ${SUBSCRIPTION_NOTE}`}
           confirmLabel="Delete everything"
+          pendingDescription="Deleting your account"
           onConfirm={async () => DELETION_ERRORS[await dispatch(deleteAccount())]}
         />
       )}

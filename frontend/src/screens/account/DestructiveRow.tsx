@@ -2,7 +2,8 @@ import { type ReactElement, useState } from 'react';
 
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import type { IconName } from '../../components/Icon';
-import { SettingsRow } from '../../components/SettingsRow';
+import { usePendingTask } from '../../hooks/usePendingTask';
+import { TaskRow } from './TaskRow';
 
 interface DestructiveRowProps {
   icon: IconName;
@@ -10,9 +11,10 @@ interface DestructiveRowProps {
   question: string;
   message: string;
   confirmLabel: string;
+  pendingDescription: string;
   /** Draws the row in the error colour. */
   isPermanent?: boolean;
-  /** Resolves to the error to show in the sheet, or to null to close it. */
+  /** Resolves to the error to show in the row, or to null. */
   onConfirm: () => Promise<string | null>;
 }
 
@@ -23,47 +25,40 @@ export function DestructiveRow({
   question,
   message,
   confirmLabel,
+  pendingDescription,
   isPermanent = false,
   onConfirm,
 }: DestructiveRowProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const [isLoading, setIsLoading] = useState(false);
+  const { isPending, startTask } = usePendingTask();
   const [error, setError] = useState<string | null>(null);
 
-  function handleOpen(): void {
+  function handleConfirm(): void {
+    setIsOpen(false);
     setError(null);
-    setIsOpen(true);
-  }
-
-  async function handleConfirm(): Promise<void> {
-    setIsLoading(true);
-    setError(null);
-    const errorMessage = await onConfirm();
-    setIsLoading(false);
-    setError(errorMessage);
-    setIsOpen(errorMessage !== null);
+    startTask(async () => setError(await onConfirm()));
   }
 
   return (
     <>
-      <SettingsRow
+      <TaskRow
         icon={icon}
         tone={isPermanent ? 'error' : 'neutral'}
         title={title}
         titleColor={isPermanent ? 'error' : undefined}
-        onPress={handleOpen}
+        isPending={isPending}
+        pendingDescription={pendingDescription}
+        error={error}
+        onPress={() => setIsOpen(true)}
       />
       <ConfirmSheet
         isVisible={isOpen}
         isDestructive
-        isLoading={isLoading}
         title={question}
         message={message}
         confirmLabel={confirmLabel}
-        error={error}
         onConfirm={handleConfirm}
-        // A request that has been sent cannot be cancelled, so the sheet stays until it ends.
-        onCancel={() => setIsOpen(isLoading)}
+        onCancel={() => setIsOpen(false)}
       />
     </>
   );

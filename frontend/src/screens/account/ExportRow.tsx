@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { ActivityIndicator } from 'react-native';
 
 import { SettingsRow } from '../../components/SettingsRow';
-import { useAnnouncement } from '../../components/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { usePendingTask } from '../../hooks/usePendingTask';
 import { useUnmountSignal } from '../../hooks/useUnmountSignal';
 import { selectAccount } from '../../store/account/selectors';
 import { exportData, type ExportOutcome } from '../../store/account/thunks';
-import { colors } from '../../theme';
+import { TaskRow } from './TaskRow';
 
 const ROW_PROPS = { icon: 'download', title: 'Export my data' } as const;
 
@@ -24,15 +23,13 @@ export function ExportRow(): ReactElement {
   const navigation = useNavigation();
   const getUnmountSignal = useUnmountSignal();
   const account = useAppSelector(selectAccount);
-  const [isExporting, setIsExporting] = useState(false);
-  const [error, setError] = useState<string>();
-  useAnnouncement(error);
+  const { isPending, startTask } = usePendingTask();
+  const [error, setError] = useState<string | null>(null);
 
-  async function handleExport(): Promise<void> {
-    setIsExporting(true);
-    setError(undefined);
-    setError(ERROR_MESSAGES[await dispatch(exportData(getUnmountSignal()))]);
-    setIsExporting(false);
+  async function requestExport(): Promise<void> {
+    setError(null);
+    const outcome = await dispatch(exportData(getUnmountSignal()));
+    setError(ERROR_MESSAGES[outcome] ?? null);
   }
 
   if (!account) {
@@ -44,19 +41,14 @@ export function ExportRow(): ReactElement {
       />
     );
   }
-  if (isExporting) {
-    return (
-      <SettingsRow {...ROW_PROPS} description="Preparing your export">
-        <ActivityIndicator color={colors.link} aria-hidden />
-      </SettingsRow>
-    );
-  }
   return (
-    <SettingsRow
+    <TaskRow
       {...ROW_PROPS}
-      description={error ?? 'Runs and forecasts as CSV and JSON'}
-      descriptionColor={error ? 'error' : undefined}
-      onPress={handleExport}
+      description="Runs and forecasts as CSV and JSON"
+      pendingDescription="Preparing your export"
+      isPending={isPending}
+      error={error}
+      onPress={() => startTask(requestExport)}
     />
   );
 }

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { Banner } from '../../components/Banner';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { usePendingTask } from '../../hooks/usePendingTask';
 import { selectSyncProblem, selectUnsyncedCount } from '../../store/sync/selectors';
 import { retrySync } from '../../store/sync/thunks';
 import { describeUnsyncedChanges } from './accountText';
@@ -15,16 +16,13 @@ export function SyncBanner(): ReactElement | null {
   const navigation = useNavigation();
   const problem = useAppSelector(selectSyncProblem);
   const unsyncedCount = useAppSelector(selectUnsyncedCount);
-  const [isRetrying, setIsRetrying] = useState(false);
-
-  async function handleRetry(): Promise<void> {
-    setIsRetrying(true);
-    await dispatch(retrySync());
-    setIsRetrying(false);
-  }
+  const { isPending, startTask } = usePendingTask();
 
   const detail = unsyncedCount > 0 ? describeUnsyncedChanges(unsyncedCount) : undefined;
-  const retryAction = { label: isRetrying ? 'Retrying' : 'Retry', onPress: handleRetry };
+  const retryAction = {
+    label: isPending ? 'Retrying' : 'Retry',
+    onPress: () => startTask(() => dispatch(retrySync())),
+  };
 
   switch (problem) {
     case null:

@@ -221,11 +221,12 @@ describe('disconnecting', () => {
     expect(server.requestedRoutes).not.toContain('DELETE /activity/connection');
   });
 
-  test('a failure keeps the sheet open and says why', async () => {
+  test('a failure keeps the connection and says why', async () => {
     const { server } = await openProSettings({});
     server.failOnce('DELETE /activity/connection', 503, 'service_unavailable');
     await pressAndWait('Disconnect Test Tracker');
     await pressAndWait('Yes, disconnect');
     expect(screen.getByText(/Couldn't reach the service/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Disconnect Test Tracker' })).toBeOnTheScreen();
   });
 });

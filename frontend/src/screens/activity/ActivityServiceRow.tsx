@@ -33,7 +33,7 @@ export function ActivityServiceRow(): ReactElement | null {
   if (serviceName === null) return null;
 
   function describeStatus(): { description: string; descriptionColor?: TextColor } {
-    if (connection.isConnecting) return { description: 'Connecting…' };
+    if (connection.pendingLabel) return { description: `${connection.pendingLabel}…` };
     switch (status) {
       case 'connected':
         return {
@@ -57,6 +57,11 @@ export function ActivityServiceRow(): ReactElement | null {
     else navigation.navigate('SignIn');
   }
 
+  function disconnectService(): void {
+    setIsDisconnectVisible(false);
+    connection.disconnect();
+  }
+
   const action =
     status === 'disconnected'
       ? { label: 'Connect', onPress: connection.connect }
@@ -65,13 +70,13 @@ export function ActivityServiceRow(): ReactElement | null {
   return (
     <>
       <SettingsRow title={serviceName} icon="sync" tone="gain" {...describeStatus()}>
-        {connection.isConnecting ? (
-          <ActivityIndicator aria-label="Connecting" color={colors.link} />
+        {connection.pendingLabel ? (
+          <ActivityIndicator aria-label={connection.pendingLabel} color={colors.link} />
         ) : (
           <LinkButton spokenLabel={`${action.label} ${serviceName}`} {...action} />
         )}
       </SettingsRow>
-      {!connection.isConnecting && (
+      {!connection.pendingLabel && (
         <ActivityStatusNotice
           failureMessage={connection.failureMessage}
           onDismissFailure={connection.dismissFailure}
@@ -81,10 +86,12 @@ export function ActivityServiceRow(): ReactElement | null {
       <DisconnectSheet
         serviceName={serviceName}
         isVisible={isDisconnectVisible}
-        onClose={() => setIsDisconnectVisible(false)}
+        onConfirm={disconnectService}
+        onCancel={() => setIsDisconnectVisible(false)}
       />
       <ImportedMileageOffer
-        visible={connection.isMileageOfferVisible}
+        isInRow
+        isVisible={connection.isMileageOfferVisible}
         onClose={connection.closeMileageOffer}
       />
     </>

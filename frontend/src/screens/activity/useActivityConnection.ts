@@ -5,14 +5,21 @@ import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { usePendingTask } from '../../hooks/usePendingTask';
 import { selectAccount } from '../../store/account/selectors';
 import { selectActivityStatus, selectLastActivityImportAt } from '../../store/activity/selectors';
-import { connectActivityService, loadSkippedRunCount } from '../../store/activity/thunks';
+import {
+  connectActivityService,
+  disconnectActivityService,
+  loadSkippedRunCount,
+} from '../../store/activity/thunks';
 import { selectIsPro } from '../../store/billing/selectors';
+import { toastShown } from '../../store/toast/slice';
 import { FAILURE_MESSAGES } from './failureMessages';
 
 interface ActivityConnection {
   /** Opens the Paywall or Sign-in instead, if the runner needs it first. */
   connect: () => void;
-  isConnecting: boolean;
+  disconnect: () => void;
+  /** Describes the connection or disconnection that is under way, if any. */
+  pendingLabel: 'Connecting' | 'Disconnecting' | null;
   failureMessage: string | null;
   dismissFailure: () => void;
   /** True once the first connection has imported a run, until `closeMileageOffer`. */
@@ -27,7 +34,8 @@ export function useActivityConnection(): ActivityConnection {
   const isSignedIn = useAppSelector(selectAccount) !== null;
   const isConnected = useAppSelector(selectActivityStatus) === 'connected';
   const lastImportAt = useAppSelector(selectLastActivityImportAt);
-  const { isPending, startTask } = usePendingTask();
+  const connectTask = usePendingTask();
+  const disconnectTask = usePendingTask();
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
   const [isFirstConnection, setIsFirstConnection] = useState(false);
 
@@ -45,12 +53,23 @@ export function useActivityConnection(): ActivityConnection {
   function connect(): void {
     if (!isPro) navigation.navigate('Paywall');
     else if (!isSignedIn) navigation.navigate('SignIn');
-    else startTask(authorizeService);
+    else connectTask.startTask(authorizeService);
+  }
+
+  async function disconnectService(): Promise<void> {
+    const message = FAILURE_MESSAGES[await dispatch(disconnectActivityService())];
+    if (message) dispatch(toastShown({ tone: 'error', text: message }));
+  }
+
+  function getPendingLabel(): ActivityConnection['pendingLabel'] {
+    if (connectTask.isPending) return 'Connecting';
+    return disconnectTask.isPending ? 'Disconnecting' : null;
   }
 
   return {
     connect,
-    isConnecting: isPending,
+    disconnect: () => disconnectTask.startTask(disconnectService),
+    pendingLabel: getPendingLabel(),
     failureMessage,
     dismissFailure: () => setFailureMessage(null),
     isMileageOfferVisible: isFirstConnection && isConnected && lastImportAt !== null,

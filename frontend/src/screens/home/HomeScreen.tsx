@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { LinkButton } from '../../components/LinkButton';
 import { Screen } from '../../components/Screen';
@@ -7,7 +7,6 @@ import { useAppSelector } from '../../hooks/storeHooks';
 import { useHealthImport } from '../../hooks/useHealthImport';
 import { selectForecast } from '../../store/forecast/selectors';
 import { selectIsHealthEnabled } from '../../store/health/selectors';
-import type { HealthImportOutcome } from '../../store/health/thunks';
 import { SyncBanner } from '../account/SyncBanner';
 import { HealthImportNotice } from '../health/HealthImportNotice';
 import { ImportedMileageOffer } from '../settings/ImportedMileageOffer';
@@ -21,35 +20,22 @@ export function HomeScreen(): ReactElement {
   const forecast = useAppSelector(selectForecast);
   const isHealthEnabled = useAppSelector(selectIsHealthEnabled);
   const { isRefreshing, refreshData } = usePullToRefresh();
-  const { importFromHealth, isImporting } = useHealthImport();
-  const [importOutcome, setImportOutcome] = useState<HealthImportOutcome | null>(null);
-  const [isMileageOfferVisible, setIsMileageOfferVisible] = useState(false);
-
-  async function handleImport(): Promise<void> {
-    const isFirstConnection = !isHealthEnabled;
-    const outcome = await importFromHealth();
-    setImportOutcome(outcome);
-    setIsMileageOfferVisible(
-      isFirstConnection && outcome.status === 'imported' && outcome.runCount > 0,
-    );
-  }
+  const { importFromHealth, isImporting, outcome, clearOutcome, mileageOfferProps } =
+    useHealthImport();
 
   function handleEnterRun(): void {
-    setImportOutcome(null);
+    clearOutcome();
     navigation.navigate('RunForm');
   }
 
   const importNotice = (
-    <HealthImportNotice
-      outcome={importOutcome}
-      onEnterRun={handleEnterRun}
-      onDismiss={() => setImportOutcome(null)}
-    />
+    <HealthImportNotice outcome={outcome} onEnterRun={handleEnterRun} onDismiss={clearOutcome} />
   );
 
   return (
     <Screen hasTabBar isRefreshing={isRefreshing} onRefresh={refreshData}>
       <SyncBanner />
+      <ImportedMileageOffer {...mileageOfferProps} />
       {forecast ? (
         <>
           <ForecastOverview key={forecast.distance} goalForecast={forecast} />
@@ -60,18 +46,18 @@ export function HomeScreen(): ReactElement {
               icon="heart"
               isSmall
               isDisabled={isImporting}
-              onPress={handleImport}
+              onPress={importFromHealth}
             />
           )}
           <HomeFooter />
         </>
       ) : (
-        <EmptyHome importNotice={importNotice} isImporting={isImporting} onImport={handleImport} />
+        <EmptyHome
+          importNotice={importNotice}
+          isImporting={isImporting}
+          onImport={importFromHealth}
+        />
       )}
-      <ImportedMileageOffer
-        visible={isMileageOfferVisible}
-        onClose={() => setIsMileageOfferVisible(false)}
-      />
     </Screen>
   );
 }

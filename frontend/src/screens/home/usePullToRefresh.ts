@@ -1,14 +1,13 @@
-import { useState } from 'react';
-
 import { formatCount } from '../../domain/format';
 import { useAppDispatch } from '../../hooks/storeHooks';
+import { usePendingTask } from '../../hooks/usePendingTask';
 import { refreshHealth, type HealthImportOutcome } from '../../store/health/thunks';
 import { syncNow } from '../../store/sync/thunks';
 import { toastShown, type ToastMessage } from '../../store/toast/slice';
 
 interface PullToRefresh {
   isRefreshing: boolean;
-  refreshData: () => Promise<void>;
+  refreshData: () => void;
 }
 
 function describeImport(outcome: HealthImportOutcome): ToastMessage | null {
@@ -22,16 +21,14 @@ function describeImport(outcome: HealthImportOutcome): ToastMessage | null {
 
 export function usePullToRefresh(): PullToRefresh {
   const dispatch = useAppDispatch();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { isPending, startTask } = usePendingTask();
 
-  async function refreshData(): Promise<void> {
-    setIsRefreshing(true);
+  async function importAndSync(): Promise<void> {
     const outcome = await dispatch(refreshHealth());
     const message = outcome && describeImport(outcome);
     if (message) dispatch(toastShown(message));
     await dispatch(syncNow());
-    setIsRefreshing(false);
   }
 
-  return { isRefreshing, refreshData };
+  return { isRefreshing: isPending, refreshData: () => startTask(importAndSync) };
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -9,7 +9,6 @@ import type { Units } from '../../domain/records';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useHealthImport } from '../../hooks/useHealthImport';
 import { selectRuns, selectToday } from '../../store/data/selectors';
-import type { HealthImportOutcome } from '../../store/health/thunks';
 import { HealthImportNotice } from '../health/HealthImportNotice';
 import { SourceCard } from './SourceCard';
 import { StepScreen } from './StepScreen';
@@ -23,13 +22,7 @@ interface SourceStepProps {
 export function SourceStep({ units, onEnterRun, onContinue }: SourceStepProps): ReactElement {
   const today = useAppSelector(selectToday);
   const bestRun = findAutomaticBaseline(useAppSelector(selectRuns), today);
-  const { importFromHealth, isImporting } = useHealthImport();
-  const [outcome, setOutcome] = useState<HealthImportOutcome | null>(null);
-
-  async function importRuns(): Promise<void> {
-    setOutcome(null);
-    setOutcome(await importFromHealth());
-  }
+  const { importFromHealth, isImporting, outcome } = useHealthImport();
 
   return (
     <StepScreen
@@ -54,7 +47,7 @@ export function SourceStep({ units, onEnterRun, onContinue }: SourceStepProps): 
         tone="error"
         description={isImporting ? 'Reading your runs…' : 'Finds your best run and your mileage'}
         isLoading={isImporting}
-        onPress={() => void importRuns()}
+        onPress={importFromHealth}
       />
       <SourceCard
         title="Enter a run"

@@ -31,7 +31,6 @@ export function RunFormScreen({ navigation, route }: ScreenProps<'RunForm'>): Re
   function commitAndClose(edit: AppThunk<Promise<boolean>>, successText: string): void {
     startTask(async () => {
       const isSaved = await dispatch(edit);
-      setIsConfirmingDeletion(false);
       if (!isSaved) return;
       dispatch(toastShown({ tone: 'success', text: successText }));
       guard.closeScreen();
@@ -41,6 +40,11 @@ export function RunFormScreen({ navigation, route }: ScreenProps<'RunForm'>): Re
   function saveRun(): void {
     const entry = form.submit();
     if (entry) commitAndClose(run ? editManualRun(run.id, entry) : addRun(entry), 'Run saved.');
+  }
+
+  function deleteRun(runId: string): void {
+    setIsConfirmingDeletion(false);
+    commitAndClose(deleteManualRun(runId), 'Run deleted.');
   }
 
   return (
@@ -65,8 +69,7 @@ export function RunFormScreen({ navigation, route }: ScreenProps<'RunForm'>): Re
             message={`${formatPerformance(run, units)} will be removed, and your forecast recalculated. This can't be undone.`}
             confirmLabel="Delete"
             isDestructive
-            isLoading={isPending}
-            onConfirm={() => commitAndClose(deleteManualRun(run.id), 'Run deleted.')}
+            onConfirm={() => deleteRun(run.id)}
             onCancel={() => setIsConfirmingDeletion(false)}
           />
         </>

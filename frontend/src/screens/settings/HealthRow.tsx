@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LinkButton } from '../../components/LinkButton';
@@ -10,7 +10,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useHealthImport } from '../../hooks/useHealthImport';
 import { selectDeviceState, selectToday } from '../../store/data/selectors';
 import { selectIsHealthEnabled } from '../../store/health/selectors';
-import { disconnectHealth, type HealthImportOutcome } from '../../store/health/thunks';
+import { disconnectHealth } from '../../store/health/thunks';
 import { sizes, spacing } from '../../theme';
 import { HealthImportNotice } from '../health/HealthImportNotice';
 import { ImportedMileageOffer } from './ImportedMileageOffer';
@@ -30,25 +30,18 @@ export function HealthRow(): ReactElement {
   const today = useAppSelector(selectToday);
   const { healthStatus, healthReadAt } = useAppSelector(selectDeviceState);
   const isEnabled = useAppSelector(selectIsHealthEnabled);
-  const { importFromHealth, isImporting } = useHealthImport();
-  const [outcome, setOutcome] = useState<HealthImportOutcome | null>(null);
-  const [isOfferVisible, setIsOfferVisible] = useState(false);
+  const { importFromHealth, isImporting, outcome, clearOutcome, mileageOfferProps } =
+    useHealthImport();
   const status = STATUSES[healthStatus];
   const statusText =
     healthStatus === 'connected' && healthReadAt
       ? `${status.text} · ${formatTimestamp(healthReadAt, today)}`
       : status.text;
 
-  async function importRuns(): Promise<void> {
-    setOutcome(null);
-    const result = await importFromHealth();
-    setOutcome(result);
-    setIsOfferVisible(!isEnabled && result.status === 'imported' && result.runCount > 0);
-  }
-
-  async function turnOffHealth(): Promise<void> {
-    setOutcome(null);
-    await dispatch(disconnectHealth());
+  function turnOffHealth(): void {
+    clearOutcome();
+    mileageOfferProps.onClose();
+    void dispatch(disconnectHealth());
   }
 
   return (
@@ -64,7 +57,7 @@ export function HealthRow(): ReactElement {
           label="Health"
           value={isEnabled || isImporting}
           isDisabled={isImporting}
-          onChange={(isOn) => void (isOn ? importRuns() : turnOffHealth())}
+          onChange={(isOn) => (isOn ? importFromHealth() : turnOffHealth())}
         />
       </SettingsRow>
       {outcome && (
@@ -72,7 +65,7 @@ export function HealthRow(): ReactElement {
           <HealthImportNotice
             outcome={outcome}
             onEnterRun={() => navigation.navigate('RunForm')}
-            onDismiss={() => setOutcome(null)}
+            onDismiss={clearOutcome}
           />
         </RowNotice>
       )}
@@ -82,11 +75,11 @@ export function HealthRow(): ReactElement {
             isSmall
             label="Import from Health"
             isDisabled={isImporting}
-            onPress={() => void importRuns()}
+            onPress={importFromHealth}
           />
         </View>
       )}
-      <ImportedMileageOffer visible={isOfferVisible} onClose={() => setIsOfferVisible(false)} />
+      <ImportedMileageOffer isInRow {...mileageOfferProps} />
     </>
   );
 }

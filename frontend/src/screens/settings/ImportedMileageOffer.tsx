@@ -1,46 +1,50 @@
 import { type ReactElement, useEffect } from 'react';
 
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { Notice } from '../../components/Notice';
 import { formatWeeklyDistance } from '../../domain/format';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
-import { usePendingTask } from '../../hooks/usePendingTask';
 import { selectUser } from '../../store/data/selectors';
 import { selectImportedWeeklyKm } from '../../store/forecast/selectors';
 import { setWeeklyKmSource } from '../../store/settings/thunks';
+import { RowNotice } from './RowNotice';
 
 interface ImportedMileageOfferProps {
-  visible: boolean;
+  isVisible: boolean;
   onClose: () => void;
+  /** Adds the spacing of a notice under a settings row. */
+  isInRow?: boolean;
 }
 
-/** Appears once an import has returned a run. Closes at once if the mileage is already imported. */
+/**
+ * Appears once an import has returned a run, and closes once the mileage follows the imports.
+ * It is not a sheet, because an import can end while iOS is presenting another modal.
+ */
 export function ImportedMileageOffer({
-  visible,
+  isVisible,
   onClose,
+  isInRow = false,
 }: ImportedMileageOfferProps): ReactElement | null {
   const dispatch = useAppDispatch();
   const user = useAppSelector(selectUser);
   const importedKm = useAppSelector(selectImportedWeeklyKm);
-  const { isPending, startTask } = usePendingTask();
   const isAlreadyImported = user?.weeklyKmSource === 'auto';
 
   useEffect(() => {
-    if (visible && isAlreadyImported) onClose();
-  }, [isAlreadyImported, onClose, visible]);
+    if (isVisible && isAlreadyImported) onClose();
+  }, [isAlreadyImported, isVisible, onClose]);
 
-  if (!user || importedKm === null) return null;
+  if (!isVisible || isAlreadyImported || !user || importedKm === null) return null;
   const typedText = formatWeeklyDistance(user.weeklyKm, user.units);
   const importedText = formatWeeklyDistance(importedKm, user.units);
-  return (
-    <ConfirmSheet
-      isVisible={visible && !isAlreadyImported}
+  const notice = (
+    <Notice
       title="Use your real mileage?"
-      message={`Your runs average ${importedText} a week over the last 4 weeks. Your forecast can follow that average as it changes, or keep the ${typedText} you entered.`}
-      confirmLabel="Use my imported runs"
-      cancelLabel={`Keep ${typedText}`}
-      isLoading={isPending}
-      onConfirm={() => startTask(() => dispatch(setWeeklyKmSource('auto')).then(onClose))}
-      onCancel={onClose}
+      text={`Your runs average ${importedText} a week over the last 4 weeks. Your forecast can follow that average as it changes, or keep the ${typedText} you entered.`}
+      actions={[
+        { label: 'Use my imported runs', onPress: () => void dispatch(setWeeklyKmSource('auto')) },
+        { label: `Keep ${typedText}`, onPress: onClose },
+      ]}
     />
   );
+  return isInRow ? <RowNotice>{notice}</RowNotice> : notice;
 }

@@ -6,7 +6,6 @@ import { formatDate } from '../../domain/format';
 import { computePlanStartDate } from '../../domain/plan';
 import type { User } from '../../domain/records';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
-import { usePendingTask } from '../../hooks/usePendingTask';
 import { selectToday } from '../../store/data/selectors';
 import { startNewPlan } from '../../store/settings/thunks';
 import { toastShown } from '../../store/toast/slice';
@@ -14,13 +13,12 @@ import { toastShown } from '../../store/toast/slice';
 export function NewPlanRow({ user }: { user: User }): ReactElement {
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
-  const { isPending, startTask } = usePendingTask();
   const [isConfirming, setIsConfirming] = useState(false);
   const startText = `Week 1 starts on Monday ${formatDate(computePlanStartDate(today), today)}.`;
 
   async function restartPlan(): Promise<void> {
-    const isSaved = await dispatch(startNewPlan());
     setIsConfirming(false);
+    const isSaved = await dispatch(startNewPlan());
     if (isSaved) dispatch(toastShown({ tone: 'success', text: startText }));
   }
 
@@ -37,8 +35,7 @@ export function NewPlanRow({ user }: { user: User }): ReactElement {
         title="Start a new 12 weeks?"
         message={`${startText} Progress is then measured against your forecast as it is now. Your runs stay.`}
         confirmLabel="Start new plan"
-        isLoading={isPending}
-        onConfirm={() => startTask(restartPlan)}
+        onConfirm={() => void restartPlan()}
         onCancel={() => setIsConfirming(false)}
       />
     </>
