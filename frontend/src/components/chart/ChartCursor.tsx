@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
 import { formatDuration } from '../../domain/format';
@@ -15,34 +15,73 @@ interface ChartCursorProps {
   initialWeek?: number;
 }
 
+/** A touch that moves less than this distance, in points, is a tap. */
+const TOUCH_SLOP = 8;
 const DOT_SIZE = 10;
 const TOOLTIP_SLOT_WIDTH = 136;
 const TOOLTIP_OFFSET_Y = 34;
 
-/** Holds the touched week in its own state, so that a drag re-renders nothing else. */
+/**
+ * Selects a week on a tap or a horizontal drag, and leaves vertical moves to the scroll view.
+ * Holds the touched week in its own state, so that a drag re-renders nothing else.
+ */
 export function ChartCursor({ geometry, timesS, initialWeek }: ChartCursorProps): ReactElement {
   const [touchedWeek, setTouchedWeek] = useState<number>();
+  const touchStartRef = useRef({ pageX: 0, pageY: 0, touchedWeek });
   const week = touchedWeek ?? initialWeek;
   const timeS = week === undefined ? undefined : timesS[week];
 
-  function handleTouch(event: GestureResponderEvent): void {
+  function selectWeek(event: GestureResponderEvent): void {
     const nearestWeek = geometry.findNearestWeek(event.nativeEvent.locationX);
     if (nearestWeek === week) return;
     playSelectionHaptic();
     setTouchedWeek(nearestWeek);
   }
 
+  function recordTouchStart({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
+    touchStartRef.current = { pageX, pageY, touchedWeek };
+  }
+
+  function measureMove({ nativeEvent }: GestureResponderEvent): { x: number; y: number } {
+    const { pageX, pageY } = touchStartRef.current;
+    return { x: Math.abs(nativeEvent.pageX - pageX), y: Math.abs(nativeEvent.pageY - pageY) };
+  }
+
+  function isHorizontalDrag(event: GestureResponderEvent): boolean {
+    const { x, y } = measureMove(event);
+    return x >= TOUCH_SLOP && x > y;
+  }
+
+  function startDrag(event: GestureResponderEvent): boolean {
+    selectWeek(event);
+    // Returning true keeps the native scroll view from taking over the drag.
+    return true;
+  }
+
+  function selectWeekOnTap(event: GestureResponderEvent): void {
+    const { x, y } = measureMove(event);
+    if (Math.max(x, y) < TOUCH_SLOP) selectWeek(event);
+  }
+
   return (
     <View
-      testID="chart-cursor"
-      style={styles.touchArea}
-      onStartShouldSetResponder={() => true}
-      onResponderGrant={handleTouch}
-      onResponderMove={handleTouch}
+      style={StyleSheet.absoluteFill}
+      onMoveShouldSetResponder={isHorizontalDrag}
+      onResponderGrant={startDrag}
+      onResponderMove={selectWeek}
+      onResponderTerminate={() => setTouchedWeek(touchStartRef.current.touchedWeek)}
     >
-      {week !== undefined && timeS !== undefined && (
-        <WeekMarker geometry={geometry} week={week} timeS={timeS} />
-      )}
+      <View
+        testID="chart-cursor"
+        style={styles.touchArea}
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={recordTouchStart}
+        onResponderRelease={selectWeekOnTap}
+      >
+        {week !== undefined && timeS !== undefined && (
+          <WeekMarker geometry={geometry} week={week} timeS={timeS} />
+        )}
+      </View>
     </View>
   );
 }
