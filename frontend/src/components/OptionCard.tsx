@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, sizes, spacing, type TextVariant } from '../theme';
+import { colors, rowCardStyles, sizes, spacing, type TextVariant } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -42,10 +42,15 @@ export function OptionCard({
       aria-checked={isSelected}
       hasHaptic
       onPress={onPress}
-      style={[styles.card, isOnSurface && styles.darkCard, isSelected && styles.selected]}
+      style={[
+        rowCardStyles.card,
+        styles.border,
+        isOnSurface && styles.darkCard,
+        isSelected && styles.selected,
+      ]}
     >
       {leading}
-      <View style={styles.textColumn}>
+      <View style={rowCardStyles.textColumn}>
         <View style={styles.titleRow}>
           <AppText variant={titleVariant} style={styles.title}>
             {title}
@@ -66,19 +71,9 @@ export function OptionCard({
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.lg,
-    borderRadius: radii.card,
-    borderWidth: 2,
-    borderColor: colors.transparent,
-    backgroundColor: colors.surface,
-  },
+  border: { borderWidth: 2, borderColor: colors.transparent },
   darkCard: { backgroundColor: colors.background },
   selected: { borderColor: colors.primary, backgroundColor: colors.surfaceSelected },
-  textColumn: { flex: 1 },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   title: { flexShrink: 1 },
 });

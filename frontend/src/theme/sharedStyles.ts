@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { colors } from './colors';
-import { spacing } from './layout';
+import { radii, spacing } from './layout';
 
 /** A hexadecimal alpha suffix: 12%. */
 const TINT_ALPHA = '1f';
@@ -21,6 +21,19 @@ export const textColors = StyleSheet.create({
   gain: { color: colors.gain },
   error: { color: colors.error },
   warning: { color: colors.warning },
+});
+
+/** A tappable card with an icon, a column of text and a trailing mark in one row. */
+export const rowCardStyles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+  textColumn: { flex: 1 },
 });
 
 /** Overrides for a row of text and controls, when large text leaves no room for them in a line. */

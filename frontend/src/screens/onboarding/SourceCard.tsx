@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
 import { IconBadge } from '../../components/IconBadge';
 import { Touchable } from '../../components/Touchable';
-import { colors, radii, spacing, type Tone } from '../../theme';
+import { colors, rowCardStyles, type Tone } from '../../theme';
 
 interface SourceCardProps {
   title: string;
@@ -25,9 +25,14 @@ export function SourceCard({
   isLoading = false,
 }: SourceCardProps): ReactElement {
   return (
-    <Touchable aria-busy={isLoading} disabled={isLoading} onPress={onPress} style={styles.card}>
+    <Touchable
+      aria-busy={isLoading}
+      disabled={isLoading}
+      onPress={onPress}
+      style={rowCardStyles.card}
+    >
       <IconBadge icon={icon} tone={tone} />
-      <View style={styles.text}>
+      <View style={rowCardStyles.textColumn}>
         <AppText variant="numberSmall">{title}</AppText>
         <AppText variant="secondary">{description}</AppText>
       </View>
@@ -39,15 +44,3 @@ export function SourceCard({
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.lg,
-    borderRadius: radii.card,
-    backgroundColor: colors.surface,
-  },
-  text: { flex: 1 },
-});
