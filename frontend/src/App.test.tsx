@@ -34,6 +34,16 @@ it('keeps the data when the database fails to open, and retries', async () => {
   expect(await screen.findByTestId('week-12-time')).toHaveTextContent('47:30');
 });
 
+it('reports a font error, and opens with the system font', async () => {
+  const fontError = new Error('font is corrupt');
+  jest.spyOn(jest.requireMock('expo-font'), 'useFonts').mockReturnValue([false, fontError]);
+
+  const { adapters } = renderApp();
+
+  expect(await screen.findByRole('button', { name: 'Get started' })).toBeVisible();
+  expect(adapters.crashReporter.reportedErrors).toEqual([fontError]);
+});
+
 it('reports a render error, and recovers from it', async () => {
   const { adapters } = await createOnboardedRunner();
   const renderError = new Error('render failed');

@@ -56,6 +56,10 @@ function Startup(): ReactElement | null {
   useAutomaticSync();
 
   useEffect(() => {
+    if (fontError) dispatch(reportError(fontError));
+  }, [dispatch, fontError]);
+
+  useEffect(() => {
     if (areFontsSettled && status !== 'loading') hide();
   }, [areFontsSettled, status]);
 
