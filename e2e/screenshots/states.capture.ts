@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { declareCatalogueTests } from '../catalogue';
 import { PROFILES } from '../catalogue/profiles';
+import { getScreen } from '../support/controls';
 import { test } from '../support/fixtures';
 import { PHONES, SCREENSHOT_DIRECTORY } from './phones';
 
@@ -11,7 +12,7 @@ const MIN_SCROLL_DISTANCE = 24;
 async function captureState(page: Page, pathPrefix: string): Promise<void> {
   await page.screenshot({ path: `${pathPrefix}.png` });
 
-  const topLayer = page.getByRole('main').or(page.getByRole('dialog')).last();
+  const topLayer = getScreen(page).or(page.getByRole('dialog')).last();
   const scrollView = await topLayer.evaluateHandle((layer) =>
     [...layer.querySelectorAll('div')].findLast(
       (div) => getComputedStyle(div).overflowY === 'auto',

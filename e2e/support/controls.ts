@@ -7,7 +7,7 @@ const THUMB_RADIUS = 10;
 
 /** The focused screen. The other tabs and the screens beneath it stay mounted. */
 export function getScreen(page: Page): Locator {
-  return page.getByRole('main');
+  return page.locator('[data-testid="screen"]:not([aria-hidden="true"] *):visible');
 }
 
 export function getButton(page: Page, name: Label): Locator {
@@ -35,7 +35,7 @@ export async function openTab(
   page: Page,
   name: 'Home' | 'Plan' | 'What-if' | 'Settings',
 ): Promise<void> {
-  await page.getByRole('navigation').getByLabel(name, { exact: true }).click();
+  await page.getByRole('tablist').getByLabel(name, { exact: true }).click();
 }
 
 export async function closeSheet(page: Page): Promise<void> {

@@ -5,7 +5,7 @@ import { registerBackgroundRefresh } from '../src/adapters/backgroundTask/regist
 import { createAppStore } from '../src/store/createAppStore';
 import { createDevActions } from './actions';
 import { createDevAdapters, isBrowser } from './adapters';
-import { installSettingsStandIn } from './browser/standIns';
+import { installSettingsStandIn, installTextFieldStyles } from './browser/standIns';
 import { DevApp } from './DevApp';
 import { SAMPLE_RUNNERS } from './sampleRunners';
 
@@ -14,7 +14,10 @@ const store = createAppStore(adapters);
 const actions = createDevActions(store, adapters);
 globalThis.twelveOutDev = { actions, adapters, store, sampleRunners: SAMPLE_RUNNERS };
 
-if (isBrowser) installSettingsStandIn();
+if (isBrowser) {
+  installSettingsStandIn();
+  installTextFieldStyles();
+}
 
 // The browser and Expo Go have no background tasks: there, the developer menu runs the refresh.
 if (!isBrowser && !isRunningInExpoGo()) {

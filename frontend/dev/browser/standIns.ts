@@ -31,3 +31,10 @@ export function installSettingsStandIn(): void {
   Linking.openSettings = async () =>
     window.alert('A phone opens its Settings here. Change permissions in the developer menu.');
 }
+
+/** Removes the browser's focus ring and intrinsic width, which a phone's text field lacks. */
+export function installTextFieldStyles(): void {
+  const style = document.createElement('style');
+  style.textContent = 'input { min-width: 0; outline: none; }';
+  document.head.append(style);
+}

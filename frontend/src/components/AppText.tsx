@@ -30,7 +30,6 @@ export function AppText({
 }: AppTextProps): ReactElement {
   return (
     <Text
-      aria-level={textProps.role === 'heading' ? 1 : undefined}
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
       style={[typography[variant], textColors[color], isCentered && styles.centered, style]}
       {...textProps}

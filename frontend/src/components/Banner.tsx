@@ -24,7 +24,7 @@ export function Banner({
 }: BannerProps): ReactElement {
   const color = toneColors[tone];
   return (
-    <View role="status" style={[styles.banner, toneBackgrounds[tone]]}>
+    <View style={[styles.banner, toneBackgrounds[tone]]}>
       <Icon name={icon} color={color} />
       <View style={styles.textColumn}>
         <AppText variant="control" color={color}>

@@ -6,7 +6,7 @@ import { AppText } from './AppText';
 
 export function LoadingState({ label }: { label: string }): ReactElement {
   return (
-    <View role="status" style={styles.container}>
+    <View style={styles.container}>
       <ActivityIndicator size="large" color={colors.link} aria-hidden />
       <AppText role="heading" color="textSecondary" isCentered>
         {label}

@@ -98,7 +98,6 @@ const styles = StyleSheet.create({
   invalid: { borderColor: colors.error },
   input: {
     flex: 1,
-    minWidth: 0,
     minHeight: FIELD_HEIGHT,
     paddingLeft: spacing.lg,
     paddingRight: 0,
@@ -106,8 +105,5 @@ const styles = StyleSheet.create({
     fontFamily: fonts.number,
     fontSize: typography.number.fontSize,
     fontVariant: ['tabular-nums'],
-    // The border of `box` shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });

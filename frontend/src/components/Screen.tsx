@@ -41,7 +41,7 @@ export function Screen({
 
   return (
     <SafeAreaView
-      role="main"
+      testID="screen"
       edges={hasTabBar ? TAB_SCREEN_EDGES : undefined}
       style={styles.screen}
     >
@@ -49,7 +49,6 @@ export function Screen({
         {topBar}
         {isScrollable ? (
           <ScrollView
-            tabIndex={0}
             contentContainerStyle={[styles.content, !topBar && styles.contentWithoutTopBar]}
             keyboardShouldPersistTaps="handled"
             indicatorStyle="white"

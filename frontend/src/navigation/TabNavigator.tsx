@@ -1,10 +1,9 @@
 import {
-  BottomTabBar,
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { playSelectionHaptic } from '../components/haptics';
@@ -45,11 +44,6 @@ export function TabNavigator(): ReactElement {
 
   return (
     <Tabs.Navigator
-      tabBar={(props) => (
-        <View role="navigation">
-          <BottomTabBar {...props} />
-        </View>
-      )}
       screenListeners={{ tabPress: playSelectionHaptic }}
       screenOptions={{
         headerShown: false,

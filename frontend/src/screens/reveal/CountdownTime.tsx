@@ -46,7 +46,6 @@ export function CountdownTime({
       <AnimatedTextInput
         testID="reveal-countdown"
         readOnly
-        tabIndex={-1}
         allowFontScaling={false}
         animatedProps={animatedProps}
         style={textStyle}
