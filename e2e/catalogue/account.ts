@@ -1,8 +1,7 @@
 import { closeSheet, openTab, pressButtons } from '../support/controls';
 import { runDevAction } from '../support/device';
-import { failApi, suspendAdapterMethod } from '../support/faults';
+import { failApi, rejectPushedChanges, suspendAdapterMethod, suspendApi } from '../support/faults';
 import { addRun, signInFromSettings } from '../support/flows';
-import { API_URL } from '../support/stack';
 import { loadHistory } from './profiles';
 import type { StateGroup } from './types';
 
@@ -63,10 +62,7 @@ export const ACCOUNT_GROUPS: StateGroup[] = [
       {
         name: 'settings-export-offline',
         text: 'Exporting needs a connection',
-        async enter(page) {
-          await closeSheet(page);
-          await pressButtons(page, /Export my data/);
-        },
+        enter: (page) => pressButtons(page, /Export my data/),
       },
       {
         name: 'home-offline',
@@ -125,33 +121,48 @@ export const ACCOUNT_GROUPS: StateGroup[] = [
     ],
   },
   {
-    name: 'the activity service',
+    name: 'sync failures and pending requests',
     usesBackend: true,
     states: [
       {
-        name: 'activity-connected',
-        text: 'no runs yet',
+        name: 'home-sync-rejected',
+        text: 'Saved on this phone only',
         async enter(page, profile) {
-          await loadHistory(page, profile, 'beforeWeek1', 'pro');
+          await loadHistory(page, profile, 'beforeWeek1', 'free');
           await signInFromSettings(page);
-          await pressButtons(page, 'Connect Test Tracker');
+          await openTab(page, 'Home');
+          await rejectPushedChanges(page);
+          await addRun(page, profile.answers.run);
         },
       },
       {
-        name: 'activity-disconnect',
-        text: 'Disconnect Test Tracker?',
-        enter: (page) => pressButtons(page, 'Disconnect Test Tracker'),
+        name: 'home-sync-failed',
+        text: "Couldn't sync",
+        async enter(page) {
+          await failApi(page, 422, 'invalid_request');
+          await pressButtons(page, 'Retry');
+        },
       },
       {
-        name: 'activity-error',
-        text: 'has refused access',
-        async enter(page, profile, account) {
-          await closeSheet(page);
-          await page.request.post(`${API_URL}/dev/activity/deauthorizations`, {
-            data: { subject: account.subject, sendEvent: false },
-          });
-          await runDevAction(page, 'logActivityRun', profile.race);
+        name: 'settings-sync-failed',
+        text: "Couldn't prepare your export",
+        async enter(page) {
+          await openTab(page, 'Settings');
+          await pressButtons(page, /Export my data/);
         },
+      },
+      {
+        name: 'settings-export-pending',
+        text: 'Preparing your export',
+        async enter(page) {
+          await suspendApi(page);
+          await pressButtons(page, /Export my data/);
+        },
+      },
+      {
+        name: 'settings-delete-pending',
+        text: 'Deleting your account',
+        enter: (page) => pressButtons(page, /Delete account/, 'Delete everything'),
       },
     ],
   },

@@ -1,8 +1,10 @@
 /** Every screen and sheet in every state. The accessibility test and the screenshots share it. */
 import { expect, type Page } from '@playwright/test';
 
+import { getScreen } from '../support/controls';
 import { test } from '../support/fixtures';
 import { ACCOUNT_GROUPS } from './account';
+import { ACTIVITY_GROUPS } from './activity';
 import { FREE_GROUPS } from './free';
 import { ONBOARDING_GROUPS } from './onboarding';
 import { PRO_GROUPS } from './pro';
@@ -18,10 +20,11 @@ const GROUPS = [
   ...PRO_GROUPS,
   ...SETTINGS_GROUPS,
   ...ACCOUNT_GROUPS,
+  ...ACTIVITY_GROUPS,
 ];
 
 async function waitForState(page: Page, { text }: ScreenState): Promise<void> {
-  const layers = page.getByRole('main').or(page.getByRole('dialog')).or(page.getByRole('alert'));
+  const layers = getScreen(page).or(page.getByRole('dialog')).or(page.getByRole('alert'));
   const element = layers.getByText(text).last();
   await expect(element).toBeVisible();
   await element.scrollIntoViewIfNeeded();

@@ -54,6 +54,14 @@ export const SETTINGS_GROUPS: StateGroup[] = [
         },
       },
       {
+        name: 'settings-health-imported',
+        text: /^Keep \d/,
+        async enter(page) {
+          await runDevAction(page, 'setHealthMode', 'runs');
+          await toggleSwitch(page, 'Health');
+        },
+      },
+      {
         name: 'settings-report-refused',
         text: 'Notifications are off',
         async enter(page) {

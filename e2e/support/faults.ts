@@ -42,6 +42,20 @@ export async function causeRenderError(page: Page): Promise<void> {
   });
 }
 
+/** Makes the server appear to reject every pushed change. Pulls still reach it. */
+export async function rejectPushedChanges(page: Page): Promise<void> {
+  await page.route(`${API_URL}/sync`, (route) => {
+    const { changes }: { changes: unknown[] } = route.request().postDataJSON();
+    const results = changes.map(() => ({ status: 'rejected', reason: 'invalid' }));
+    return route.fulfill({ json: { results } });
+  });
+}
+
+/** Leaves every API request unanswered. */
+export async function suspendApi(page: Page): Promise<void> {
+  await page.route(`${API_URL}/**`, () => {});
+}
+
 /** Answers every API request with `status` and the error `code`. */
 export async function failApi(page: Page, status: number, code: string): Promise<void> {
   await page.route(`${API_URL}/**`, (route) => route.fulfill({ status, json: { code } }));
