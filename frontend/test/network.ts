@@ -6,7 +6,7 @@ type SocketEventType = 'open' | 'message' | 'close' | 'error';
 type SocketListener = (event: object) => void;
 
 /** A client socket whose server side the test plays, through the `emit` methods. */
-export class FakeWebSocket {
+class FakeWebSocket {
   readonly sentMessages: string[] = [];
   readyState = 0;
   onopen: SocketListener | null = null;
@@ -56,7 +56,7 @@ export class FakeWebSocket {
   }
 }
 
-export interface TestNetwork extends Network {
+interface TestNetwork extends Network {
   /** Every socket that the app opened, oldest first. */
   sockets: FakeWebSocket[];
   /** Sets the function that answers requests. Until then, every request fails. */

@@ -7,7 +7,7 @@ import { createAppStore } from '../src/store/createAppStore';
 import { createTestAdapters } from './adapters';
 
 /** Select a day with `fireEvent.changeText(screen.getByLabelText('Date picker'), '2027-03-01')`. */
-export function TestDatePicker({ value, onSelect, onDismiss }: DatePickerProps) {
+function TestDatePicker({ value, onSelect, onDismiss }: DatePickerProps) {
   return (
     <>
       <TextInput accessibilityLabel="Date picker" value={value} onChangeText={onSelect} />

@@ -6,7 +6,7 @@ const ITERATION_COUNT = 50;
 /** Bounds the weight of an observation that the fit passes through. */
 const MIN_RESIDUAL = 0.001;
 
-export interface Observation {
+interface Observation {
   features: Terms;
   response: number;
 }

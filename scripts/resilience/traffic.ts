@@ -9,7 +9,7 @@ const WEBHOOK_EDIT_INTERVAL = 4;
 /** An edit's `amount` is 1 to 30, so a device waits 1.5 s on average. */
 const DELAY_PER_AMOUNT_MS = 100;
 
-export interface TrafficOptions {
+interface TrafficOptions {
   seed: number;
   hasWebhooks: boolean;
 }

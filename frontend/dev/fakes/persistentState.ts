@@ -1,7 +1,7 @@
 /** The part of `localStorage` that the fakes use. */
 export type KeyValueStorage = Pick<Storage, 'getItem' | 'setItem'>;
 
-export interface PersistentState<State> {
+interface PersistentState<State> {
   get(): State;
   update(changes: Partial<State>): void;
 }

@@ -13,7 +13,7 @@ const GROUP_KEYS = ['recent', 'olderRaces', 'olderRuns', 'unusable'] as const;
 
 export type CandidateGroupKey = (typeof GROUP_KEYS)[number];
 
-export interface CandidateGroup {
+interface CandidateGroup {
   key: CandidateGroupKey;
   data: DistinctRun[];
 }

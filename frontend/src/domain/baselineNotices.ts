@@ -17,17 +17,16 @@ const SUSPICIOUS_IMPROVEMENT = 0.1;
  * - `fasterRun`: `run` is newer and faster than the runner's choice.
  * - `unknownKind`: `run`, the baseline, is an import with no type.
  */
-export type BaselineNoticeType =
-  'suspiciousImport' | 'expiredBaseline' | 'fasterRun' | 'unknownKind';
+type BaselineNoticeType = 'suspiciousImport' | 'expiredBaseline' | 'fasterRun' | 'unknownKind';
 
-export interface BaselineNotice {
+interface BaselineNotice {
   /** Stable, so that a dismissal can be stored. */
   id: string;
   type: BaselineNoticeType;
   run: DistinctRun;
 }
 
-export interface BaselineNoticeInputs {
+interface BaselineNoticeInputs {
   baseline: BaselineSelection;
   choice: Baseline | null;
   runs: DistinctRun[];

@@ -1,6 +1,6 @@
 import type { DistanceKey } from './records';
 
-export interface RaceDistance {
+interface RaceDistance {
   distanceM: number;
   /** For a heading or a list row. */
   title: string;

@@ -3,7 +3,7 @@ import type { Performance } from './records';
 export const PLAN_WEEK_COUNT = 12;
 export const RIEGEL_EXPONENT = 1.06;
 export const BASE_GAIN = 0.02;
-export const GAIN_PER_WEEKLY_KM = 0.001;
+const GAIN_PER_WEEKLY_KM = 0.001;
 export const MAX_GAIN = 0.1;
 /** The weekly distance at which the gain reaches `MAX_GAIN`. */
 export const MAX_GAIN_WEEKLY_KM = 80;

@@ -10,7 +10,7 @@ export const RUN_KIND_LABELS: Record<RunKind, string> = {
   easy: 'Easy run',
 };
 
-export interface DurationParts {
+interface DurationParts {
   hours: number;
   minutes: number;
   seconds: number;

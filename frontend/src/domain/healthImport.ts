@@ -12,7 +12,7 @@ export interface Workout {
   distanceM: number;
 }
 
-export interface HealthImport {
+interface HealthImport {
   /** New, edited and deleted runs. Unchanged runs are left out, so that they are not written. */
   changedRuns: Run[];
   /** Usable workouts, changed or not. */

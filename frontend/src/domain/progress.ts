@@ -12,7 +12,7 @@ import { filterRunsInWeek, sumDistanceKm } from './weeklyDistance';
 const EFFORT_WINDOW_DAYS = 28;
 const ON_TRACK_TOLERANCE = 0.005;
 
-export interface ProgressInputs {
+interface ProgressInputs {
   user: User;
   /** The current forecast's time for today. */
   todayS: number;

@@ -19,7 +19,7 @@ export interface ForecastChange {
   effect: { time: 'today' | 'week12'; fromS: number; toS: number } | null;
 }
 
-export interface ChangeInputs {
+interface ChangeInputs {
   user: User;
   /** Oldest first. */
   forecasts: Forecast[];

@@ -49,7 +49,7 @@ export interface RunFormContext {
 
 export type RunFormErrors = Partial<Record<'distance' | 'duration' | 'localDate', string>>;
 
-export interface RunFormResult {
+interface RunFormResult {
   /** Null while any field has an error. */
   entry: RunEntry | null;
   /** The distance and time as typed, for the live pace. Null until both can be read. */

@@ -11,7 +11,7 @@ export interface Split {
   lapS: number;
 }
 
-export interface WeekTarget {
+interface WeekTarget {
   week: number;
   distance: DistanceKey;
   targetS: number;

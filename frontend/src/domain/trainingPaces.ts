@@ -8,7 +8,7 @@ const OXYGEN_COST = { constant: -4.6, linear: 0.182258, quadratic: 0.000104 };
 const INTENSITIES = { easySlowest: 0.62, easyFastest: 0.7, tempo: 0.88, interval: 0.975 };
 
 /** Seconds per kilometre or per mile. */
-export interface TrainingPaces {
+interface TrainingPaces {
   easySlowestS: number;
   easyFastestS: number;
   tempoS: number;

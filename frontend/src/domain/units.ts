@@ -1,6 +1,6 @@
 import type { Performance, Units } from './records';
 
-export const METRES_PER_UNIT: Record<Units, number> = { km: 1000, mi: 1609.344 };
+const METRES_PER_UNIT: Record<Units, number> = { km: 1000, mi: 1609.344 };
 
 export function convertMetresToUnits(distanceM: number, units: Units): number {
   return distanceM / METRES_PER_UNIT[units];

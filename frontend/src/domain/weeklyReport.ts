@@ -14,14 +14,14 @@ const DELIVERY_HOUR = 8;
 const LATER_WEEK_COUNT = 3;
 const NO_RUNS_TEXT = 'No runs logged last week – forecast unchanged.';
 
-export interface WeeklyReportInputs extends ForecastInputs {
+interface WeeklyReportInputs extends ForecastInputs {
   /** Oldest first. */
   forecasts: Forecast[];
   storedReports: WeeklyReport[];
   now: Timestamp;
 }
 
-export interface MondayNotification {
+interface MondayNotification {
   text: string;
   deliverAt: Date;
 }

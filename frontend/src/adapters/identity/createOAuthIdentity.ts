@@ -5,7 +5,7 @@ import type { Browser } from '../browser/types';
 import { createNonce } from './nonce';
 import type { Identity, IdentityCredential } from './types';
 
-export interface OAuthSettings {
+interface OAuthSettings {
   apiUrl: string;
   /** Apple's Services ID. */
   appleClientId: string;
