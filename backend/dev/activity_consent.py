@@ -12,9 +12,9 @@ from dev.runtime import CurrentDevRuntime, DevRuntime
 from dev.settings import ACTIVITY_PROVIDER_PATH
 from tests.fakes.activity_provider import CLIENT_ID
 from twelveout.account.models import Account
-from twelveout.activity.connection import hash_state
 from twelveout.activity.models import ActivityAuthorization
 from twelveout.errors import InvalidRequestError, NotFoundError
+from twelveout.hashing import hash_secret
 from twelveout.schemas import Schema, Token
 
 Decision = Literal["approve", "withholdActivities", "deny"]
@@ -90,7 +90,7 @@ def _get_subject(runtime: DevRuntime, state: str) -> str:
         subject = session.scalar(
             select(Account.subject)
             .join(ActivityAuthorization)
-            .where(ActivityAuthorization.state_hash == hash_state(state))
+            .where(ActivityAuthorization.state_hash == hash_secret(state))
         )
     if subject is None:
         raise NotFoundError("No account has a pending authorization with this state.")

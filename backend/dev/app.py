@@ -57,7 +57,7 @@ def refund_subscription(
         raise NotFoundError("No receipt was posted for originalTransactionId.")
     receipt = runtime.cipher.decrypt_token(subscription.encrypted_receipt)
     runtime.receipt_verifier.refund_receipt(receipt)
-    verify_subscription(runtime, session, body.original_transaction_id)
+    verify_subscription(runtime, body.original_transaction_id)
 
 
 def create_dev_app(runtime: DevRuntime) -> FastAPI:

@@ -3,7 +3,14 @@ import logging
 
 import pytest
 import structlog
+from pydantic import SecretStr
+from websockets.sync.client import connect
 
+from dev.keys import generate_keys
+from dev.settings import LOOPBACK
+from tests.support.device import create_sign_in_body
+from tests.support.network import serve_app
+from twelveout.app import create_app
 from twelveout.logs import configure_logging
 
 
@@ -41,3 +48,26 @@ def test_exception_is_logged_without_its_message(read_logs, get_logger):
 
     assert json.loads(output)["exception"] == "builtins.ValueError"
     assert "km in" not in output
+
+
+def test_client_address_of_a_websocket_is_not_logged(runtime, device, read_logs):
+    def open_socket():
+        with (
+            serve_app(create_app(runtime)) as url,
+            connect(f"{url.replace('http', 'ws')}/ws", proxy=None) as socket,
+        ):
+            socket.send(json.dumps({"sessionToken": device.session_token}))
+            assert json.loads(socket.recv()) == {"type": "ready"}
+
+    assert LOOPBACK not in read_logs(open_socket)
+
+
+def test_key_that_apple_refuses_is_logged_as_the_cause(runtime, client, monkeypatch, read_logs):
+    unknown_key = SecretStr(generate_keys().apple_private_key)
+    monkeypatch.setattr(runtime.settings, "apple_private_key", unknown_key)
+    body = create_sign_in_body(client, "runner", "apple")
+
+    output = read_logs(lambda: client.post("/auth/apple", json=body))
+
+    assert '"error": "invalid_client"' in output
+    assert "Apple did not exchange authorizationCode." in output

@@ -63,7 +63,7 @@ def test_missing_secret_stops_start_up(environment, monkeypatch, name):
         create_production_runtime()
 
 
-@pytest.mark.parametrize("name", ["SESSION_SECRET", "TOKEN_ENCRYPTION_KEY"])
+@pytest.mark.parametrize("name", ["SESSION_SECRET", "TOKEN_ENCRYPTION_KEY", "APPLE_PRIVATE_KEY"])
 def test_placeholder_secret_stops_start_up_without_being_printed(environment, monkeypatch, name):
     monkeypatch.setenv(name, "change-me")
 
@@ -71,6 +71,20 @@ def test_placeholder_secret_stops_start_up_without_being_printed(environment, mo
         create_production_runtime()
 
     assert "change-me" not in str(error.value)
+
+
+@pytest.mark.parametrize("url", ["api.example.com", "api.example.com:443", "ftp://api.example.com"])
+def test_public_url_without_an_http_scheme_stops_start_up(environment, monkeypatch, url):
+    monkeypatch.setenv("PUBLIC_URL", url)
+
+    with pytest.raises(ValidationError, match="public_url"):
+        create_production_runtime()
+
+
+def test_public_url_loses_its_trailing_slash(environment, monkeypatch):
+    monkeypatch.setenv("PUBLIC_URL", "https://api.example.com/")
+
+    assert Settings().public_url == "https://api.example.com"
 
 
 @pytest.mark.parametrize(

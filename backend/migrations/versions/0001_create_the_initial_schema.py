@@ -71,6 +71,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("account_id", sa.Uuid(), nullable=False),
         sa.Column("athlete_id", sa.BigInteger(), nullable=False),
+        sa.Column("has_private_scope", sa.Boolean(), nullable=False),
         sa.Column("encrypted_access_token", sa.Text(), nullable=False),
         sa.Column("encrypted_refresh_token", sa.Text(), nullable=False),
         sa.Column("access_token_expires_at", sa.DateTime(timezone=True), nullable=False),
@@ -96,6 +97,7 @@ def upgrade() -> None:
         sa.Column("account_id", sa.Uuid(), nullable=False),
         sa.Column("run_id", sa.Text(), nullable=False),
         sa.Column("athlete_id", sa.BigInteger(), nullable=False),
+        sa.Column("may_be_private", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["account_id"],
             ["accounts.id"],

@@ -22,9 +22,8 @@ from sqlalchemy.orm import DeclarativeBase, Session, mapped_column, registry
 REQUEST_CONNECTION_COUNT = 12
 WEBSOCKET_CONNECTION_COUNT = 3
 
-AccountReference = Annotated[
-    UUID, mapped_column(ForeignKey("accounts.id", ondelete="CASCADE"), index=True)
-]
+# Deleting an account deletes every row that has a column of this type.
+AccountId = Annotated[UUID, mapped_column(ForeignKey("accounts.id", ondelete="CASCADE"))]
 
 
 class Base(DeclarativeBase):

@@ -1,5 +1,5 @@
-from collections.abc import Iterator
-from typing import Annotated
+from collections.abc import Callable, Iterator
+from typing import Annotated, Any
 
 from fastapi import BackgroundTasks, Depends
 from fastapi.requests import HTTPConnection
@@ -8,6 +8,8 @@ from sqlalchemy.orm import Session
 from twelveout.database import REQUEST_CONNECTION_COUNT
 from twelveout.outbox import get_outbox
 from twelveout.runtime import Runtime
+
+PROVIDER_THREAD_COUNT = 5
 
 
 async def get_runtime(connection: HTTPConnection) -> Runtime:
@@ -30,3 +32,11 @@ def get_session(runtime: CurrentRuntime, background_tasks: BackgroundTasks) -> I
 DatabaseSession = Annotated[
     Session, Depends(get_session, scope="function", max_concurrency=REQUEST_CONNECTION_COUNT)
 ]
+
+
+def depend_on_provider(call_provider: Callable[..., object]) -> Any:
+    """Declare a dependency that calls an external service. List it before the database session.
+
+    A slow service then holds no connection or lock, and at most PROVIDER_THREAD_COUNT threads.
+    """
+    return Depends(call_provider, max_concurrency=PROVIDER_THREAD_COUNT)

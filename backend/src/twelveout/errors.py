@@ -24,7 +24,7 @@ ErrorCode = Literal[
     "authorization_invalid",
     "scope_missing",
     "receipt_rejected",
-    "record_limit_exceeded",
+    "receipt_in_use",
     "rate_limited",
     "service_unavailable",
 ]
@@ -90,9 +90,9 @@ class ReceiptRejectedError(ApiError):
     code = "receipt_rejected"
 
 
-class RecordLimitExceededError(ApiError):
-    status_code = 422
-    code = "record_limit_exceeded"
+class ReceiptInUseError(ApiError):
+    status_code = 409
+    code = "receipt_in_use"
 
 
 class RateLimitedError(ApiError):
@@ -121,9 +121,11 @@ def describe_errors(*error_types: type[ApiError]) -> dict[int | str, dict[str, A
 
 def format_validation_errors(errors: Sequence[Mapping[str, Any]]) -> str:
     """Name the first invalid fields without their values, which may be tokens."""
-    return "; ".join(
+    descriptions = (
         f"{'.'.join(map(str, error['loc'])) or 'value'}: {error['msg']}" for error in errors[:5]
     )
+    # A body that both a route and its dependency declare is validated twice.
+    return "; ".join(dict.fromkeys(descriptions))
 
 
 def _create_response(error: ApiError) -> JSONResponse:
@@ -133,6 +135,11 @@ def _create_response(error: ApiError) -> JSONResponse:
 def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
+        return _create_response(error)
+
+    @app.exception_handler(ServiceUnavailableError)
+    async def handle_outage(_: Request, error: ServiceUnavailableError) -> JSONResponse:
+        logger.warning(error.code, reason=str(error), exc_info=error.__cause__)
         return _create_response(error)
 
     @app.exception_handler(RequestValidationError)

@@ -1,4 +1,4 @@
-"""JSON logs that hold no tokens and no run data."""
+"""JSON logs that hold no tokens, client addresses or run data."""
 
 import logging
 import time
@@ -41,6 +41,8 @@ def configure_logging(level: str = "INFO") -> None:
     logging.basicConfig(handlers=[handler], level=level, force=True)
     logging.getLogger("uvicorn").handlers.clear()
     logging.getLogger("uvicorn").propagate = True
+    # At INFO, this one logs the client address of each WebSocket.
+    logging.getLogger("uvicorn.error").setLevel(logging.WARNING)
     # These two log query strings.
     logging.getLogger("uvicorn.access").disabled = True
     logging.getLogger("httpx2").setLevel(logging.WARNING)

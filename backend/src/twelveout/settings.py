@@ -3,8 +3,10 @@
 from typing import Annotated, Literal
 
 from cryptography.fernet import Fernet
+from cryptography.hazmat.primitives.asymmetric.ec import SECP256R1, EllipticCurvePrivateKey
+from cryptography.hazmat.primitives.serialization import load_pem_private_key
 from limits import parse
-from pydantic import Field, SecretStr, field_validator
+from pydantic import Field, HttpUrl, SecretStr, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 from twelveout.activity.settings import ActivitySettings
@@ -58,6 +60,20 @@ class Settings(DatabaseSettings):
     @classmethod
     def split_client_ids(cls, value: str | list[str]) -> list[str]:
         return [item.strip() for item in value.split(",")] if isinstance(value, str) else value
+
+    @field_validator("public_url")
+    @classmethod
+    def normalize_public_url(cls, value: str) -> str:
+        """Return an HTTP or HTTPS URL to which a path can be appended."""
+        return str(HttpUrl(value)).rstrip("/")
+
+    @field_validator("apple_private_key")
+    @classmethod
+    def validate_apple_private_key(cls, value: SecretStr) -> SecretStr:
+        key = load_pem_private_key(value.get_secret_value().encode(), password=None)
+        if not (isinstance(key, EllipticCurvePrivateKey) and isinstance(key.curve, SECP256R1)):
+            raise ValueError("the key must be a P-256 private key")
+        return value
 
     @field_validator("token_encryption_key")
     @classmethod

@@ -159,3 +159,9 @@ def test_json_holds_the_athlete_id_and_its_runs_but_no_token(runtime, device, at
     assert data["account"]["activityAthleteId"] == str(athlete.id)
     assert [run["externalId"] for run in data["records"]["run"]] == [activity["id_str"]]
     assert "token" not in json.dumps(data).lower()
+
+
+def test_csv_leaves_out_deleted_runs(runtime, device):
+    device.push(create_run(id="live"), create_run(id="deleted", deletedAt=EARLIER))
+
+    assert [row["id"] for row in export_csv(runtime, device, "runs.csv")] == ["live"]

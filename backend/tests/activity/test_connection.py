@@ -125,6 +125,23 @@ def test_completion_can_be_repeated_after_an_outage(device, athlete, callback, s
     assert post_connection(device, callback).status_code == 204
 
 
+def test_code_exchange_holds_no_database_connection(runtime, device, callback, monkeypatch):
+    connection_counts = []
+    event_hooks = runtime.adapters.activity_http_client.event_hooks
+    hooks = [lambda _: connection_counts.append(runtime.engine.pool.checkedout())]
+    monkeypatch.setitem(event_hooks, "request", hooks)
+
+    post_connection(device, callback).raise_for_status()
+
+    assert connection_counts == [0]
+
+
+def test_unknown_state_reaches_no_service(device, callback, sent_requests):
+    post_connection(device, callback | {"state": "unknown"})
+
+    assert sent_requests == []
+
+
 def test_tokens_are_not_stored_in_plain_text(runtime, linked_athlete):
     grant = linked_athlete.provider.find_grant(linked_athlete.id)
 

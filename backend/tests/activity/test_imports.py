@@ -12,7 +12,12 @@ from tests.activity.helpers import (
     run_due_reconciliations,
     update_links,
 )
-from tests.support.factories import create_receipt, create_run_override, format_time_from_now
+from tests.support.factories import (
+    ERASED_RUN_FIELDS,
+    create_receipt,
+    create_run_override,
+    format_time_from_now,
+)
 from tests.support.jobs import list_jobs
 from twelveout.clock import get_current_time
 
@@ -98,6 +103,13 @@ def test_run_changed_to_a_ride_is_deleted(device, linked_athlete):
     linked_athlete.edit_activity(linked_athlete.log_activity(), sport_type="Ride")
 
     assert list_live_runs(device) == []
+
+
+def test_deleted_activity_loses_its_data(device, linked_athlete):
+    linked_athlete.delete_activity(linked_athlete.log_activity(workout_type=1))
+
+    [run] = device.pull_records("run")
+    assert {name: run[name] for name in ERASED_RUN_FIELDS} == ERASED_RUN_FIELDS
 
 
 def test_activity_that_becomes_readable_again_is_restored(device, linked_athlete):

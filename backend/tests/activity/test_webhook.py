@@ -104,6 +104,18 @@ def test_event_that_arrives_while_redis_is_down_gives_one_run(
     assert len(device.pull_records("run")) == 1
 
 
+def test_event_is_stored_and_answered_while_redis_hangs(
+    runtime, linked_athlete, proxied_client, redis_proxy
+):
+    event = linked_athlete.create_event(linked_athlete.save_activity())
+    redis_proxy.is_hung = True
+
+    response = proxied_client.post("/activity/webhook", json=event)
+
+    assert response.status_code == 200
+    assert [job.name for job in list_jobs(runtime)] == ["import_activity"]
+
+
 def test_worker_killed_after_writing_the_run_gives_one_run(runtime, device, linked_athlete):
     def exit_process(*_, **__):
         raise SystemExit

@@ -10,7 +10,7 @@ from dev.keys import generate_keys
 from tests.support.device import create_sign_in_body, get_error, sign_in
 from tests.support.factories import create_baseline, create_user
 from tests.support.inspection import dump_tables
-from twelveout.auth.identity import hash_nonce
+from twelveout.hashing import hash_secret
 
 NONCE = "secret-nonce"
 UNAUTHORIZED = (401, "unauthorized")
@@ -24,7 +24,7 @@ def provider(request):
 @pytest.fixture
 def claims(runtime, provider):
     return runtime.identity_provider.create_claims(
-        provider, "runner", "a@example.com", hash_nonce(NONCE)
+        provider, "runner", "a@example.com", hash_secret(NONCE)
     )
 
 
@@ -57,7 +57,7 @@ def test_valid_token_creates_an_empty_account(post_claims, claims, provider):
         pytest.param({"aud": "another-app"}, id="wrong audience"),
         pytest.param({"aud": "another-app", "azp": "dev-google-client"}, id="only azp matches"),
         pytest.param({"iss": "https://issuer.example"}, id="wrong issuer"),
-        pytest.param({"nonce": hash_nonce("another")}, id="wrong nonce"),
+        pytest.param({"nonce": hash_secret("another")}, id="wrong nonce"),
         pytest.param({"nonce": NONCE}, id="unhashed nonce"),
     ],
 )

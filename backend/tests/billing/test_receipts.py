@@ -1,11 +1,13 @@
 from datetime import datetime, timedelta
 
 import pytest
+from sqlalchemy import update
 
 from tests.support.device import get_error
 from tests.support.factories import EARLIER, create_receipt, format_time_from_now
 from tests.support.inspection import dump_tables
 from twelveout.billing import service
+from twelveout.billing.models import Subscription
 from twelveout.billing.service import verify_due_subscriptions
 from twelveout.billing.verifier import VerifiedPurchase
 from twelveout.clock import get_current_time
@@ -84,9 +86,63 @@ def test_restoring_on_another_account_moves_the_subscription(device, other_devic
     receipt = create_receipt()
     device.submit_receipt(receipt)
 
-    other_device.submit_receipt(receipt)
+    other_device.submit_receipt(receipt, should_transfer=True)
 
     assert (get_entitlement(device)["pro"], get_entitlement(other_device)["pro"]) == (False, True)
+
+
+def test_receipt_without_a_transfer_stays_with_its_account(device, other_device):
+    receipt = create_receipt()
+    device.submit_receipt(receipt)
+
+    assert get_error(other_device.submit_receipt(receipt)) == (409, "receipt_in_use")
+    assert (get_entitlement(device)["pro"], other_device.pull()["changes"]) == (True, [])
+
+
+def test_verification_holds_no_database_connection(device, runtime, monkeypatch, verify_after):
+    verify_receipt = runtime.receipt_verifier.verify_receipt
+    connection_counts = []
+
+    def count_connections(receipt):
+        connection_counts.append(runtime.engine.pool.checkedout())
+        return verify_receipt(receipt)
+
+    monkeypatch.setattr(runtime.receipt_verifier, "verify_receipt", count_connections)
+
+    device.submit_receipt(create_receipt())
+    verify_after(hours=25)
+
+    assert connection_counts == [0, 0]
+
+
+def test_receipt_posted_during_a_verification_is_kept(device, runtime, monkeypatch, verify_after):
+    device.submit_receipt(create_receipt(expiresAt=format_time_from_now(hours=1)))
+    verify_receipt = runtime.receipt_verifier.verify_receipt
+
+    def renew_then_verify(receipt):
+        monkeypatch.setattr(runtime.receipt_verifier, "verify_receipt", verify_receipt)
+        device.submit_receipt(create_receipt())
+        return verify_receipt(receipt)
+
+    monkeypatch.setattr(runtime.receipt_verifier, "verify_receipt", renew_then_verify)
+
+    verify_after(hours=2)
+
+    assert get_entitlement(device)["pro"] is True
+
+
+def test_unreadable_receipt_blocks_no_other_verification(
+    device, other_device, runtime, verify_after
+):
+    device.submit_receipt(create_receipt(expiresAt=format_time_from_now(minutes=30)))
+    with runtime.begin_transaction() as session:
+        session.execute(update(Subscription).values(encrypted_receipt="unreadable"))
+    expires_at = format_time_from_now(hours=1)
+    other_device.submit_receipt(create_receipt(originalTransactionId="other", expiresAt=expires_at))
+
+    verify_after(hours=2)
+
+    assert get_entitlement(other_device)["pro"] is False
 
 
 def test_lapse_is_followed_at_expiry(device, verify_after):

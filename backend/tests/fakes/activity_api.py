@@ -51,6 +51,8 @@ def authenticate_athlete(provider: Provider, authorization: Annotated[str, Heade
     return athlete_id
 
 
+AthleteId = Annotated[int, Depends(authenticate_athlete)]
+
 router = APIRouter(dependencies=[Depends(simulate_failure)])
 
 
@@ -86,9 +88,10 @@ def revoke_token(
     return Response()
 
 
-@router.get("/api/v3/activities/{activity_id}", dependencies=[Depends(authenticate_athlete)])
-def get_activity(provider: Provider, activity_id: int) -> Json:
-    if activity := provider.find_activity(activity_id):
+@router.get("/api/v3/activities/{activity_id}")
+def get_activity(provider: Provider, athlete_id: AthleteId, activity_id: int) -> Json:
+    activity = provider.find_activity(activity_id)
+    if activity and provider.is_readable(activity, athlete_id):
         return activity
     raise FaultError(404, "Activity", "id")
 
@@ -96,7 +99,7 @@ def get_activity(provider: Provider, activity_id: int) -> Json:
 @router.get("/api/v3/athlete/activities")
 def list_activities(
     provider: Provider,
-    athlete_id: Annotated[int, Depends(authenticate_athlete)],
+    athlete_id: AthleteId,
     after: int = 0,
     page: int = 1,
     per_page: int = MAX_PAGE_SIZE,

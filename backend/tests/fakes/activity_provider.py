@@ -39,6 +39,7 @@ def create_activity(athlete_id: int, started_at: datetime, **fields: Any) -> Jso
         "elapsed_time": 3000,
         "start_date": format_time(started_at),
         "start_date_local": format_time(started_at + (started_at.utcoffset() or timedelta())),
+        "private": False,
         "manual": False,
         "trainer": False,
         "flagged": False,
@@ -83,7 +84,6 @@ class FakeActivityProvider:
         return create_activity_event(athlete_id, activity_id, "delete")
 
     def find_activity(self, activity_id: int) -> Json | None:
-        """Every activity is public, so any athlete can read it."""
         key = f"{self._prefix}:activities:{self._read(f'owner:{activity_id}')}"
         value = self._redis.hget(key, str(activity_id))
         return json.loads(value) if value else None
@@ -91,7 +91,20 @@ class FakeActivityProvider:
     def list_activities(self, athlete_id: int, after: datetime) -> list[Json]:
         values = self._redis.hvals(f"{self._prefix}:activities:{athlete_id}")
         activities = sorted(map(json.loads, values), key=lambda activity: activity["start_date"])
-        return [activity for activity in activities if activity["start_date"] > format_time(after)]
+        return [
+            activity
+            for activity in activities
+            if activity["start_date"] > format_time(after)
+            and self.is_readable(activity, athlete_id)
+        ]
+
+    def is_readable(self, activity: Json, athlete_id: int) -> bool:
+        """A private activity needs its own athlete's token, with the private scope."""
+        if not activity.get("private"):
+            return True
+        grant = self.find_grant(athlete_id)
+        has_private_scope = grant is not None and "activity:read_all" in grant["scope"]
+        return has_private_scope and activity["athlete"]["id"] == athlete_id
 
     def issue_code(self, athlete_id: int, scope: str) -> str:
         code = _create_secret(athlete_id)

@@ -29,15 +29,16 @@ class Athlete:
         self.provider = runtime.activity_provider
         self.id = get_athlete_id(subject)
 
-    def approve(self, authorize_url):
+    def approve(self, authorize_url, scope=None):
         """Return the parameters that the service's redirect would carry."""
         query = parse_query(authorize_url)
-        code = self.provider.issue_code(self.id, query["scope"])
-        return {"code": code, "state": query["state"], "scope": query["scope"]}
+        scope = scope or query["scope"]
+        code = self.provider.issue_code(self.id, scope)
+        return {"code": code, "state": query["state"], "scope": scope}
 
-    def connect(self, device):
+    def connect(self, device, scope=None):
         """Link the athlete to device's account, and run the backfill."""
-        post_connection(device, self.approve(start_authorization(device))).raise_for_status()
+        post_connection(device, self.approve(start_authorization(device), scope)).raise_for_status()
         run_due_jobs(self.runtime)
 
     def save_activity(self, days_ago=1, **fields):

@@ -1,7 +1,7 @@
 from contextlib import contextmanager
 from uuid import uuid4
 
-from twelveout.auth.identity import hash_nonce
+from twelveout.hashing import hash_secret
 
 
 class Device:
@@ -30,8 +30,9 @@ class Device:
         changes = self.pull()["changes"]
         return [change["record"] for change in changes if change["type"] == type_name]
 
-    def submit_receipt(self, receipt):
-        return self.request("POST", "/billing/receipts", json={"receipt": receipt})
+    def submit_receipt(self, receipt, should_transfer=False):
+        body = {"receipt": receipt, "shouldTransfer": should_transfer}
+        return self.request("POST", "/billing/receipts", json=body)
 
     def request_export(self):
         return self.request("POST", "/account/exports").raise_for_status().json()
@@ -52,7 +53,12 @@ class Device:
 
 def create_sign_in_body(client, subject, provider="google", email=None):
     nonce = uuid4().hex
-    request = {"provider": provider, "subject": subject, "email": email, "nonce": hash_nonce(nonce)}
+    request = {
+        "provider": provider,
+        "subject": subject,
+        "email": email,
+        "nonce": hash_secret(nonce),
+    }
     return client.post("/dev/identity-tokens", json=request).json() | {"nonce": nonce}
 
 

@@ -8,6 +8,13 @@ from twelveout.clock import get_current_time
 
 EARLIER = "2025-03-03T08:00:00.000Z"
 LATER = "2025-03-03T09:00:00.000Z"
+ERASED_RUN_FIELDS = {
+    "distanceM": 1,
+    "durationS": 1,
+    "startedAt": "1970-01-01T00:00:00.000Z",
+    "localDate": "1970-01-01",
+    "kind": "easy",
+}
 
 
 def format_time_from_now(**offset):

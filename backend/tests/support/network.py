@@ -32,7 +32,11 @@ def serve_app(app, port=None):
 
 
 class RedisProxy(socketserver.ThreadingTCPServer):
-    """Forwards to Redis. While is_available is false, it closes every connection."""
+    """Forwards to Redis.
+
+    While is_available is false, it closes every connection. While is_hung is true, it accepts
+    connections and forwards nothing.
+    """
 
     daemon_threads = True
 
@@ -43,6 +47,7 @@ class RedisProxy(socketserver.ThreadingTCPServer):
         proxy_url = url.set(host=LOOPBACK, port=self.server_address[1])
         self.url = proxy_url.render_as_string(hide_password=False)
         self.is_available = True
+        self.is_hung = False
         threading.Thread(target=self.serve_forever, args=[POLL_INTERVAL_S], daemon=True).start()
 
     def close(self):
@@ -60,4 +65,5 @@ class _ForwardingHandler(socketserver.BaseRequestHandler):
                     data = source.recv(65536)
                     if not data or not self.server.is_available:
                         return
-                    peers[source].sendall(data)
+                    if not self.server.is_hung:
+                        peers[source].sendall(data)

@@ -42,7 +42,8 @@ def build_archive(session: Session, account: Account) -> bytes:
         archive.writestr("data.json", json.dumps(data, indent=2))
         for file_name, schema in CSV_FILES.items():
             rows = records_by_name[RECORD_TYPES[schema].name]
-            archive.writestr(file_name, _format_csv(schema, rows))
+            live_rows = [row for row in rows if not row.get("deletedAt")]
+            archive.writestr(file_name, _format_csv(schema, live_rows))
     return buffer.getvalue()
 
 

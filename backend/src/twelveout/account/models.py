@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import BigInteger, Text, UniqueConstraint, func
 from sqlalchemy.orm import Mapped, mapped_column
 
-from twelveout.database import AccountReference, Base
+from twelveout.database import AccountId, Base
 
 ExportStatus = Literal["pending", "ready", "failed"]
 
@@ -35,6 +35,6 @@ class Export(Base):
     __tablename__ = "exports"
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
-    account_id: Mapped[AccountReference]
+    account_id: Mapped[AccountId] = mapped_column(index=True)
     status: Mapped[ExportStatus] = mapped_column(Text)
     expires_at: Mapped[datetime] = mapped_column(index=True)

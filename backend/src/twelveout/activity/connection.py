@@ -4,12 +4,11 @@ The app completes the OAuth flow with its own session, and the callback only rel
 So an authorization URL that is sent to another person cannot link their athlete to its creator.
 """
 
-import hashlib
 import secrets
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from twelveout.activity.links import (
@@ -22,11 +21,13 @@ from twelveout.activity.links import (
 from twelveout.activity.models import ActivityAuthorization, ActivityLink
 from twelveout.activity.payloads import Grant
 from twelveout.activity.provider import (
+    PRIVATE_READ_SCOPE,
     READ_SCOPES,
     AccessDeniedError,
     ProviderClient,
     ProviderError,
 )
+from twelveout.activity.schemas import ConnectRequest
 from twelveout.activity.tasks import enqueue_reconciliation
 from twelveout.activity.tokens import store_tokens
 from twelveout.billing.access import require_pro
@@ -37,6 +38,7 @@ from twelveout.errors import (
     ScopeMissingError,
     ServiceUnavailableError,
 )
+from twelveout.hashing import hash_secret
 from twelveout.runtime import Runtime
 from twelveout.sync.store import lock_account
 
@@ -52,29 +54,47 @@ def start_authorization(runtime: Runtime, session: Session, account_id: UUID) ->
     expires_at = get_current_time() + STATE_LIFETIME
     session.merge(
         ActivityAuthorization(
-            account_id=account_id, state_hash=hash_state(state), expires_at=expires_at
+            account_id=account_id, state_hash=hash_secret(state), expires_at=expires_at
         )
     )
     return provider.build_authorize_url(state)
 
 
-def complete_authorization(
-    runtime: Runtime, session: Session, account_id: UUID, *, code: str, state: str, scope: str
-) -> None:
+def request_grant(runtime: Runtime, account_id: UUID, request: ConnectRequest) -> Grant:
+    """Exchange the code outside any transaction. The state stays valid, so a retry can use it."""
     provider = ProviderClient(runtime)
-    require_pro(session, account_id)
-    if not set(READ_SCOPES) & set(scope.split(",")):
-        raise ScopeMissingError(f"scope must include one of {', '.join(READ_SCOPES)}.")
-    # Before the state's row, as in an account deletion.
-    lock_account(session, account_id)
-    _consume_state(session, account_id, state)
+    with runtime.begin_transaction() as session:
+        require_pro(session, account_id)
+        if not request.scopes.intersection(READ_SCOPES):
+            raise ScopeMissingError(f"scope must include one of {', '.join(READ_SCOPES)}.")
+        _get_authorization(session, account_id, request.state)
     try:
-        grant = provider.exchange_code(code)
+        return provider.exchange_code(request.code)
     except AccessDeniedError as error:
         raise AuthorizationInvalidError("The activity service rejected code.") from error
     except ProviderError as error:
         raise ServiceUnavailableError("The activity service did not exchange code.") from error
-    _create_link(runtime, session, account_id, grant)
+
+
+def complete_authorization(
+    runtime: Runtime, session: Session, account_id: UUID, request: ConnectRequest, grant: Grant
+) -> None:
+    # The lock also keeps a concurrent request from using the same state.
+    lock_account(session, account_id)
+    session.delete(_get_authorization(session, account_id, request.state))
+    _release_athlete(session, grant.athlete.id)
+    revoke_link(session, account_id)
+
+    link = ActivityLink(
+        id=uuid4(),
+        account_id=account_id,
+        athlete_id=grant.athlete.id,
+        has_private_scope=PRIVATE_READ_SCOPE in request.scopes,
+    )
+    store_tokens(runtime, link, grant)
+    enqueue_reconciliation(runtime, session, link)
+    session.add(link)
+    write_connection(session, account_id, "connected")
 
 
 def disconnect_account(session: Session, account_id: UUID) -> None:
@@ -84,36 +104,23 @@ def disconnect_account(session: Session, account_id: UUID) -> None:
         write_connection(session, account_id, "revoked")
 
 
-def hash_state(state: str) -> str:
-    return hashlib.sha256(state.encode()).hexdigest()
-
-
-def _consume_state(session: Session, account_id: UUID, state: str) -> None:
-    consumed_account_id = session.scalar(
-        delete(ActivityAuthorization)
-        .where(
+def _get_authorization(session: Session, account_id: UUID, state: str) -> ActivityAuthorization:
+    authorization = session.scalar(
+        select(ActivityAuthorization).where(
             ActivityAuthorization.account_id == account_id,
-            ActivityAuthorization.state_hash == hash_state(state),
+            ActivityAuthorization.state_hash == hash_secret(state),
             ActivityAuthorization.expires_at > get_current_time(),
         )
-        .returning(ActivityAuthorization.account_id)
     )
-    if consumed_account_id is None:
+    if authorization is None:
         raise AuthorizationInvalidError("state is expired, used, or belongs to another account.")
+    return authorization
 
 
-def _create_link(runtime: Runtime, session: Session, locked_account_id: UUID, grant: Grant) -> None:
+def _release_athlete(session: Session, athlete_id: int) -> None:
     """An athlete has one set of tokens, so it leaves any account that it was linked to."""
-    athlete_id = grant.athlete.id
     acquire_advisory_lock(session, f"activity-athlete:{athlete_id}")
     previous_link = find_link(session, ActivityLink.athlete_id == athlete_id)
     if previous_link and lock_link_account(session, previous_link):
         remove_link(session, previous_link.account_id)
         write_connection(session, previous_link.account_id, "revoked")
-    revoke_link(session, locked_account_id)
-
-    link = ActivityLink(id=uuid4(), account_id=locked_account_id, athlete_id=athlete_id)
-    store_tokens(runtime, link, grant)
-    enqueue_reconciliation(runtime, session, link)
-    session.add(link)
-    write_connection(session, locked_account_id, "connected")

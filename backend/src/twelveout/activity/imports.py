@@ -42,11 +42,15 @@ def import_activity(
         return
 
     now = get_current_time()
-    stored_runs = _list_athlete_runs(session, link, RunRow.id == create_run_id(activity_id))
+    is_same_run = RunRow.id == create_run_id(activity_id)
+    list_runs = _list_athlete_runs if activity else _list_readable_runs
+    stored_runs = list_runs(session, link, is_same_run)
     run = convert_activity(activity, now) if activity else None
     if run is None:
         deletion = {"deleted_at": now, "updated_at": now}
-        runs = [stored_run.model_copy(update=deletion) for stored_run in stored_runs]
+        runs = [
+            stored_run.model_copy(update=deletion).erase_if_deleted() for stored_run in stored_runs
+        ]
     else:
         runs = [run] if stored_runs or run.started_at > now - IMPORT_PERIOD else []
     _save_runs(session, link, runs, now)
@@ -75,7 +79,7 @@ def import_recent_activities(runtime: Runtime, session: Session, link: ActivityL
     link.skipped_count = sum(map(is_running_activity, activities)) - len(runs)
 
     is_absent = RunRow.id.not_in([run.id for run in runs])
-    absent_runs = _list_athlete_runs(session, link, RunRow.started_at > after, is_absent)
+    absent_runs = _list_readable_runs(session, link, RunRow.started_at > after, is_absent)
     return [int(run.external_id) for run in absent_runs if run.external_id]
 
 
@@ -92,15 +96,33 @@ def _list_athlete_runs(
     )
 
 
+def _list_readable_runs(
+    session: Session, link: ActivityLink, *conditions: ColumnElement[bool]
+) -> list[Run]:
+    """Like _list_athlete_runs, without the runs whose 404 may be due to link's narrower scope."""
+    if link.has_private_scope:
+        return _list_athlete_runs(session, link, *conditions)
+    public_run_ids = select(ActivityOrigin.run_id).where(
+        ActivityOrigin.account_id == link.account_id, ~ActivityOrigin.may_be_private
+    )
+    return _list_athlete_runs(session, link, RunRow.id.in_(public_run_ids), *conditions)
+
+
+def _save_origins(session: Session, link: ActivityLink, runs: Sequence[Run]) -> None:
+    scope_values = {"may_be_private": link.has_private_scope}
+    link_values = {"account_id": link.account_id, "athlete_id": link.athlete_id} | scope_values
+    statement = insert(ActivityOrigin).on_conflict_do_update(
+        index_elements=[ActivityOrigin.account_id, ActivityOrigin.run_id],
+        set_=scope_values,
+        where=ActivityOrigin.may_be_private != link.has_private_scope,
+    )
+    session.execute(statement, [link_values | {"run_id": run.id} for run in runs])
+
+
 def _save_runs(session: Session, link: ActivityLink, runs: Sequence[Run], now: datetime) -> None:
     has_changed_runs = bool(write_server_records(session, link.account_id, runs))
-    if has_changed_runs:
-        origins = [
-            {"account_id": link.account_id, "run_id": run.id, "athlete_id": link.athlete_id}
-            for run in runs
-        ]
-        session.execute(insert(ActivityOrigin).on_conflict_do_nothing(), origins)
     has_returned_run = any(run.deleted_at is None for run in runs)
     write_connection(session, link.account_id, "connected", now if has_returned_run else None)
     if runs:
+        _save_origins(session, link, runs)
         record_import_forecast(session, link.account_id, now, has_changed_runs=has_changed_runs)

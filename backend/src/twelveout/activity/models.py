@@ -1,10 +1,10 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey
+from sqlalchemy import BigInteger
 from sqlalchemy.orm import Mapped, mapped_column
 
-from twelveout.database import Base
+from twelveout.database import AccountId, Base
 
 
 class ActivityAuthorization(Base):
@@ -12,9 +12,7 @@ class ActivityAuthorization(Base):
 
     __tablename__ = "activity_authorizations"
 
-    account_id: Mapped[UUID] = mapped_column(
-        ForeignKey("accounts.id", ondelete="CASCADE"), primary_key=True
-    )
+    account_id: Mapped[AccountId] = mapped_column(primary_key=True)
     state_hash: Mapped[str]
     expires_at: Mapped[datetime]
 
@@ -26,10 +24,9 @@ class ActivityLink(Base):
 
     # New for each authorization, so that a job of an earlier one finds no row.
     id: Mapped[UUID] = mapped_column(primary_key=True)
-    account_id: Mapped[UUID] = mapped_column(
-        ForeignKey("accounts.id", ondelete="CASCADE"), unique=True
-    )
+    account_id: Mapped[AccountId] = mapped_column(unique=True)
     athlete_id: Mapped[int] = mapped_column(BigInteger, unique=True)
+    has_private_scope: Mapped[bool]
     encrypted_access_token: Mapped[str]
     encrypted_refresh_token: Mapped[str]
     access_token_expires_at: Mapped[datetime]
@@ -45,8 +42,8 @@ class ActivityOrigin(Base):
 
     __tablename__ = "activity_origins"
 
-    account_id: Mapped[UUID] = mapped_column(
-        ForeignKey("accounts.id", ondelete="CASCADE"), primary_key=True
-    )
+    account_id: Mapped[AccountId] = mapped_column(primary_key=True)
     run_id: Mapped[str] = mapped_column(primary_key=True)
     athlete_id: Mapped[int] = mapped_column(BigInteger)
+    # Whether the link that last read the run could read private activities.
+    may_be_private: Mapped[bool]

@@ -20,7 +20,8 @@ from twelveout.runtime import Runtime
 
 logger = structlog.get_logger()
 
-READ_SCOPES = ("activity:read", "activity:read_all")
+PRIVATE_READ_SCOPE = "activity:read_all"
+READ_SCOPES = ("activity:read", PRIVATE_READ_SCOPE)
 PAGE_SIZE = 200
 
 ModelT = TypeVar("ModelT", bound=BaseModel)
@@ -60,7 +61,7 @@ class ProviderClient:
     def build_authorize_url(self, state: str) -> str:
         parameters = {
             "client_id": self._settings.client_id,
-            "redirect_uri": f"{self._runtime.settings.public_url.rstrip('/')}/activity/callback",
+            "redirect_uri": f"{self._runtime.settings.public_url}/activity/callback",
             "response_type": "code",
             "approval_prompt": "force",
             "scope": ",".join(READ_SCOPES),
@@ -90,7 +91,7 @@ class ProviderClient:
         self._get_page(access_token, per_page=1)
 
     def get_activity(self, access_token: str, activity_id: int) -> Activity | None:
-        """Return None if the activity does not exist."""
+        """Return None if the activity does not exist, or access_token's scope hides it."""
         response = self._read(access_token, f"/activities/{activity_id}")
         if response.status_code != 404:
             return _parse_activity(_parse_body(response, RootModel[dict[str, Any]]).root)

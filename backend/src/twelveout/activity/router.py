@@ -8,11 +8,12 @@ from fastapi.responses import RedirectResponse
 from twelveout.activity.connection import (
     complete_authorization,
     disconnect_account,
+    request_grant,
     start_authorization,
 )
 from twelveout.activity.links import find_link
 from twelveout.activity.models import ActivityLink
-from twelveout.activity.payloads import WebhookEvent
+from twelveout.activity.payloads import Grant, WebhookEvent
 from twelveout.activity.provider import get_activity_settings
 from twelveout.activity.schemas import (
     ActivityServiceResponse,
@@ -22,8 +23,13 @@ from twelveout.activity.schemas import (
     ImportSummaryResponse,
 )
 from twelveout.activity.tasks import enqueue_event
-from twelveout.auth.dependencies import SESSION_ERRORS, CurrentAccount
-from twelveout.dependencies import CurrentRuntime, DatabaseSession
+from twelveout.auth.dependencies import (
+    SESSION_ERRORS,
+    CurrentAccount,
+    CurrentClaims,
+    verify_session,
+)
+from twelveout.dependencies import CurrentRuntime, DatabaseSession, depend_on_provider
 from twelveout.errors import (
     AuthorizationInvalidError,
     NotFoundError,
@@ -63,17 +69,26 @@ async def relay_activity_callback(query: Annotated[CallbackQuery, Query()]) -> s
     return f"{RETURN_URL}?{urlencode(query.model_dump(exclude_none=True), quote_via=quote)}"
 
 
+def exchange_activity_code(
+    body: ConnectRequest, claims: CurrentClaims, runtime: CurrentRuntime
+) -> Grant:
+    return request_grant(runtime, claims.account_id, body)
+
+
 @router.post(
     "/connection",
     status_code=204,
+    dependencies=[Depends(verify_session)],
     responses=describe_errors(*CONNECT_ERRORS, AuthorizationInvalidError, ScopeMissingError),
 )
 def connect_activity_service(
-    body: ConnectRequest, account: CurrentAccount, runtime: CurrentRuntime, session: DatabaseSession
+    body: ConnectRequest,
+    grant: Annotated[Grant, depend_on_provider(exchange_activity_code)],
+    account: CurrentAccount,
+    runtime: CurrentRuntime,
+    session: DatabaseSession,
 ) -> None:
-    complete_authorization(
-        runtime, session, account.id, code=body.code, state=body.state, scope=body.scope
-    )
+    complete_authorization(runtime, session, account.id, body, grant)
 
 
 @router.delete("/connection", status_code=204, responses=describe_errors(*SESSION_ERRORS))

@@ -21,6 +21,10 @@ class ConnectRequest(Schema):
     state: Token
     scope: Scope
 
+    @property
+    def scopes(self) -> set[str]:
+        return set(self.scope.split(","))
+
 
 class ImportSummaryResponse(Schema):
     """The result of the last backfill or reconciliation; zeros before the first."""

@@ -4,6 +4,7 @@ from datetime import timedelta
 
 import httpx2
 import jwt
+import structlog
 from sqlalchemy.orm import Session
 
 from twelveout.clock import get_current_time
@@ -11,6 +12,8 @@ from twelveout.errors import ServiceUnavailableError, UnauthorizedError
 from twelveout.jobs.service import JobType
 from twelveout.runtime import Runtime
 from twelveout.settings import Settings
+
+logger = structlog.get_logger()
 
 APPLE_ISSUER = "https://appleid.apple.com"
 CLIENT_SECRET_LIFETIME = timedelta(minutes=5)
@@ -21,11 +24,11 @@ def exchange_authorization_code(runtime: Runtime, authorization_code: str) -> st
     form = {
         "grant_type": "authorization_code",
         "code": authorization_code,
-        "redirect_uri": f"{runtime.settings.public_url.rstrip('/')}/auth/apple/callback",
+        "redirect_uri": f"{runtime.settings.public_url}/auth/apple/callback",
     }
     try:
         response = _post_form(runtime, "/auth/token", form)
-        if response.status_code == 400 and response.json()["error"] == "invalid_grant":
+        if _find_error_code(response) == "invalid_grant":
             raise UnauthorizedError("authorizationCode is invalid.")
         return str(response.raise_for_status().json()["refresh_token"])
     except (httpx2.HTTPError, KeyError, ValueError) as error:
@@ -46,7 +49,18 @@ def _post_form(runtime: Runtime, path: str, form: dict[str, str]) -> httpx2.Resp
         "client_id": runtime.settings.apple_client_id,
         "client_secret": _create_client_secret(runtime.settings),
     }
-    return runtime.adapters.apple_http_client.post(APPLE_ISSUER + path, data=form | credentials)
+    response = runtime.adapters.apple_http_client.post(APPLE_ISSUER + path, data=form | credentials)
+    if not response.is_success:
+        error_code = _find_error_code(response)
+        logger.warning("apple_request_failed", status=response.status_code, error=error_code)
+    return response
+
+
+def _find_error_code(response: httpx2.Response) -> str | None:
+    try:
+        return str(response.json()["error"])
+    except (KeyError, TypeError, ValueError):
+        return None
 
 
 def _create_client_secret(settings: Settings) -> str:

@@ -28,3 +28,9 @@ def get_current_account(claims: CurrentClaims, session: DatabaseSession) -> Acco
 
 
 CurrentAccount = Annotated[Account, Depends(get_current_account)]
+
+
+def verify_session(claims: CurrentClaims, runtime: CurrentRuntime) -> None:
+    """Unlike CurrentAccount, releases its database connection before it returns."""
+    with runtime.begin_transaction() as session:
+        get_auth_session(session, claims)

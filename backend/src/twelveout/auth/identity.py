@@ -1,6 +1,5 @@
 """Verification of Apple and Google identity tokens."""
 
-import hashlib
 import re
 from dataclasses import dataclass
 from datetime import datetime, timedelta
@@ -16,6 +15,7 @@ from pydantic import AwareDatetime, BaseModel
 from twelveout.auth.apple import APPLE_ISSUER
 from twelveout.auth.schemas import Provider
 from twelveout.errors import ServiceUnavailableError, UnauthorizedError
+from twelveout.hashing import hash_secret
 from twelveout.runtime import Runtime
 from twelveout.schemas import Identifier
 
@@ -48,15 +48,11 @@ class _ProviderConfig:
     audiences: list[str]
 
 
-def hash_nonce(nonce: str) -> str:
-    return hashlib.sha256(nonce.encode()).hexdigest()
-
-
 def verify_identity_token(
     runtime: Runtime, provider: Provider, identity_token: str, nonce: str
 ) -> Identity:
     """Check signature, issuer, audience, expiry and nonce. The caller checks for a replay."""
-    nonce_hash = hash_nonce(nonce)
+    nonce_hash = hash_secret(nonce)
     try:
         claims = _decode_claims(_get_provider_config(runtime, provider), identity_token, nonce_hash)
     except PyJWKClientConnectionError as error:

@@ -5,7 +5,7 @@ from sqlalchemy import BigInteger
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from twelveout.account.models import Account
-from twelveout.database import AccountReference, Base
+from twelveout.database import AccountId, Base
 
 
 class AuthSession(Base):
@@ -14,7 +14,7 @@ class AuthSession(Base):
     __tablename__ = "auth_sessions"
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
-    account_id: Mapped[AccountReference]
+    account_id: Mapped[AccountId] = mapped_column(index=True)
     expires_at: Mapped[datetime] = mapped_column(index=True)
     # The highest cursor that a pull has returned to this device.
     issued_cursor: Mapped[int] = mapped_column(BigInteger, default=0)

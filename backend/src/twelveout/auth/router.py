@@ -16,7 +16,7 @@ from twelveout.auth.schemas import (
 )
 from twelveout.auth.service import sign_in
 from twelveout.auth.sessions import extend_session, revoke_session
-from twelveout.dependencies import CurrentRuntime, DatabaseSession
+from twelveout.dependencies import CurrentRuntime, DatabaseSession, depend_on_provider
 from twelveout.errors import RateLimitedError, UnauthorizedError, describe_errors
 
 APPLE_RETURN_URL = "twelveout://auth/apple"
@@ -30,8 +30,6 @@ def limit_sign_in_rate(request: Request, runtime: CurrentRuntime) -> None:
     runtime.rate_limiter.enforce_limit(runtime.settings.sign_in_rate_limit, f"sign-in:{address}")
 
 
-# Verification is a dependency listed before the database session, so that a slow provider
-# holds no database connection.
 def verify_google_request(body: GoogleSignInRequest, runtime: CurrentRuntime) -> Identity:
     return verify_identity_token(runtime, "google", body.identity_token, body.nonce)
 
@@ -43,21 +41,23 @@ def verify_apple_request(body: AppleSignInRequest, runtime: CurrentRuntime) -> t
 
 @router.post("/google", dependencies=[Depends(limit_sign_in_rate)], responses=SIGN_IN_RESPONSES)
 def sign_in_with_google(
-    identity: Annotated[Identity, Depends(verify_google_request)],
+    body: GoogleSignInRequest,
+    identity: Annotated[Identity, depend_on_provider(verify_google_request)],
     runtime: CurrentRuntime,
     session: DatabaseSession,
 ) -> SignInResponse:
-    return sign_in(runtime, session, identity)
+    return sign_in(runtime, session, identity, body.previous_account_id)
 
 
 @router.post("/apple", dependencies=[Depends(limit_sign_in_rate)], responses=SIGN_IN_RESPONSES)
 def sign_in_with_apple(
-    grant: Annotated[tuple[Identity, str], Depends(verify_apple_request)],
+    body: AppleSignInRequest,
+    grant: Annotated[tuple[Identity, str], depend_on_provider(verify_apple_request)],
     runtime: CurrentRuntime,
     session: DatabaseSession,
 ) -> SignInResponse:
     identity, refresh_token = grant
-    return sign_in(runtime, session, identity, refresh_token)
+    return sign_in(runtime, session, identity, body.previous_account_id, refresh_token)
 
 
 @router.post(

@@ -12,6 +12,8 @@ Provider = Literal["apple", "google"]
 class GoogleSignInRequest(Schema):
     identity_token: Token
     nonce: Identifier
+    # The account that owns the data on the phone.
+    previous_account_id: UUID | None = None
 
 
 class AppleSignInRequest(GoogleSignInRequest):
@@ -40,3 +42,5 @@ class SignInResponse(SessionResponse):
     account: AccountSummary
     user: User | None
     baseline: Baseline | None
+    # previous_account_id, if the server has neither an account nor a tombstone for it.
+    lost_account_id: UUID | None

@@ -1,10 +1,10 @@
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from sqlalchemy import delete, func
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from twelveout.account.models import Account
+from twelveout.account.models import Account, AccountTombstone
 from twelveout.auth.identity import Identity
 from twelveout.auth.models import AuthSession, UsedNonce
 from twelveout.auth.schemas import AccountSummary, SignInResponse
@@ -17,7 +17,11 @@ from twelveout.sync.store import find_record
 
 
 def sign_in(
-    runtime: Runtime, session: Session, identity: Identity, apple_refresh_token: str | None = None
+    runtime: Runtime,
+    session: Session,
+    identity: Identity,
+    previous_account_id: UUID | None,
+    apple_refresh_token: str | None = None,
 ) -> SignInResponse:
     _consume_nonce(session, identity)
     account = _upsert_account(session, identity)
@@ -30,6 +34,7 @@ def sign_in(
         account=AccountSummary(id=account.id, provider=identity.provider, email=account.email),
         user=find_record(session, account.id, User),
         baseline=find_record(session, account.id, Baseline),
+        lost_account_id=_find_lost_account_id(session, previous_account_id),
     )
 
 
@@ -38,6 +43,14 @@ def delete_expired_credentials(runtime: Runtime) -> None:
     with runtime.begin_transaction() as session:
         session.execute(delete(AuthSession).where(AuthSession.expires_at < now))
         session.execute(delete(UsedNonce).where(UsedNonce.expires_at < now))
+
+
+def _find_lost_account_id(session: Session, account_id: UUID | None) -> UUID | None:
+    """Return account_id if it has left no row, as when it is newer than a restored backup."""
+    if account_id is None:
+        return None
+    is_known = session.get(Account, account_id) or session.get(AccountTombstone, account_id)
+    return None if is_known else account_id
 
 
 def _consume_nonce(session: Session, identity: Identity) -> None:

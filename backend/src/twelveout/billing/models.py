@@ -3,7 +3,7 @@ from datetime import datetime
 from sqlalchemy import Text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from twelveout.database import AccountReference, Base
+from twelveout.database import AccountId, Base
 from twelveout.sync.records import Plan
 
 
@@ -13,7 +13,7 @@ class Subscription(Base):
     __tablename__ = "subscriptions"
 
     original_transaction_id: Mapped[str] = mapped_column(primary_key=True)
-    account_id: Mapped[AccountReference]
+    account_id: Mapped[AccountId] = mapped_column(index=True)
     encrypted_receipt: Mapped[str]
     plan: Mapped[Plan] = mapped_column(Text)
     expires_at: Mapped[datetime]

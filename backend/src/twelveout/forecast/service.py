@@ -3,11 +3,11 @@
 from dataclasses import asdict
 from datetime import date, datetime, timedelta
 from uuid import UUID, uuid4
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from twelveout.clock import get_local_date
 from twelveout.forecast.baseline import RECENT_PERIOD, choose_baseline, filter_preferred_runs
 from twelveout.forecast.deduplication import DistinctRun, deduplicate_runs
 from twelveout.forecast.prediction import compute_prediction
@@ -40,7 +40,7 @@ def derive_forecast(session: Session, account_id: UUID, now: datetime) -> Foreca
     user = find_record(session, account_id, User)
     if user is None:
         return None
-    today = now.astimezone(ZoneInfo(user.timezone)).date()
+    today = get_local_date(now, user.timezone)
     choice = find_record(session, account_id, Baseline)
     chosen_run_id = choice.run_id if choice else None
     last_import_time = find_last_import_time(list_records(session, account_id, Connection))

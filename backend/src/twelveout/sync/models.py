@@ -1,20 +1,17 @@
 """One table per synced record. Column names equal the field names in records.py."""
 
 from datetime import date, datetime
-from uuid import UUID
 
-from sqlalchemy import ARRAY, BigInteger, Double, ForeignKey, Index
+from sqlalchemy import ARRAY, BigInteger, Double, Index
 from sqlalchemy.orm import Mapped, declared_attr, mapped_column
 
-from twelveout.database import Base
+from twelveout.database import AccountId, Base
 
 
 class RecordRow(Base):
     __abstract__ = True
 
-    account_id: Mapped[UUID] = mapped_column(
-        ForeignKey("accounts.id", ondelete="CASCADE"), primary_key=True, sort_order=-1
-    )
+    account_id: Mapped[AccountId] = mapped_column(primary_key=True, sort_order=-1)
     revision: Mapped[int] = mapped_column(BigInteger)
     updated_at: Mapped[datetime]
 

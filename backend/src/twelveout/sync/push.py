@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from twelveout.clock import get_current_time
-from twelveout.errors import RecordLimitExceededError
+from twelveout.forecast.weekly_distance import find_last_import_time
 from twelveout.sync.record_types import RecordKey, create_change, get_record_key
 from twelveout.sync.records import Connection, Entitlement, Forecast, Record, Run
 from twelveout.sync.schemas import (
@@ -21,6 +21,7 @@ from twelveout.sync.store import load_stored_versions, lock_account, save_record
 
 APPLIED = AppliedResult(status="applied")
 SERVER_OWNED = RejectedResult(status="rejected", reason="Only the server writes this record.")
+ACCOUNT_FULL = RejectedResult(status="rejected", reason="The account is at its record limit.")
 
 
 def apply_changes(
@@ -39,24 +40,32 @@ def apply_changes(
         if isinstance(change, InvalidChange):
             results.append(RejectedResult(status="rejected", reason=change.reason))
             continue
-        key = get_record_key(change.record)
+        # Erased before any comparison, so that a repeated deletion equals the stored one.
+        record = (
+            change.record.erase_if_deleted() if isinstance(change.record, Run) else change.record
+        )
+        key = get_record_key(record)
         current = winners.get(key) or stored_versions.get(key)
-        if _is_server_owned(change.record):
+        if _is_server_owned(record):
             results.append(SERVER_OWNED)
-        elif current is None or _can_replace(change.record, current):
-            winners[key] = _cap_computed_at(change.record)
-            results.append(APPLIED)
-        elif change.record == current:
+        elif current is None and account.pushed_record_count >= max_record_count:
+            results.append(ACCOUNT_FULL)
+        elif current is None:
+            account.pushed_record_count += 1
+            winners[key] = _cap_computed_at(record)
             results.append(APPLIED)
         else:
-            results.append(SupersededResult(status="superseded", change=create_change(current)))
+            winner = _resolve_conflict(record, current)
+            if winner != current:
+                winners[key] = winner
+            results.append(APPLIED if winner == record else _create_superseded_result(winner))
 
-    new_record_count = len(winners.keys() - stored_versions.keys())
-    if new_record_count and account.pushed_record_count + new_record_count > max_record_count:
-        raise RecordLimitExceededError(f"An account holds at most {max_record_count} records.")
-    account.pushed_record_count += new_record_count
     save_records(session, account, list(winners.values()))
     return results
+
+
+def _create_superseded_result(winner: Record) -> SupersededResult:
+    return SupersededResult(status="superseded", change=create_change(winner))
 
 
 def _is_server_owned(record: Record) -> bool:
@@ -67,9 +76,14 @@ def _is_server_owned(record: Record) -> bool:
             return False
 
 
-def _can_replace(record: Record, current: Record) -> bool:
+def _resolve_conflict(pushed: Record, current: Record) -> Record:
     """Forecasts are history, so they are never replaced."""
-    return not isinstance(record, Forecast) and record.updated_at > current.updated_at
+    is_newer = pushed.updated_at > current.updated_at
+    winner = pushed if is_newer and not isinstance(pushed, Forecast) else current
+    if isinstance(pushed, Connection) and isinstance(current, Connection):
+        # The imported weekly distance ends at last_sync_at, and a phone's copy may be stale.
+        return winner.model_copy(update={"last_sync_at": find_last_import_time([pushed, current])})
+    return winner
 
 
 def _cap_computed_at(record: Record) -> Record:

@@ -1,21 +1,11 @@
 """The synced records, as they appear on the wire."""
 
-from functools import cache
+from datetime import UTC, datetime
 from typing import Annotated, Literal, Self
-from zoneinfo import available_timezones
 
-from pydantic import AfterValidator, Field, model_validator
+from pydantic import Field, model_validator
 
 from twelveout.schemas import CalendarDate, Identifier, Schema, Timestamp
-
-_get_timezone_names = cache(available_timezones)
-
-
-def _validate_timezone(name: str) -> str:
-    if name not in _get_timezone_names():
-        raise ValueError("timezone must be an IANA time zone name")
-    return name
-
 
 DistanceKey = Literal["5k", "10k", "half", "marathon"]
 RunKind = Literal["race", "hard", "easy"]
@@ -39,6 +29,15 @@ Metres = Annotated[float, Field(gt=0, le=10_000_000)]
 Seconds = Annotated[float, Field(gt=0, le=100_000_000)]
 Kilometres = Annotated[float, Field(ge=0, le=100_000)]
 
+_EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
+DELETED_RUN_VALUES = {
+    "distance_m": 1.0,
+    "duration_s": 1.0,
+    "started_at": _EPOCH,
+    "local_date": _EPOCH.date(),
+    "kind": "easy",
+}
+
 
 class Record(Schema):
     updated_at: Timestamp
@@ -50,7 +49,8 @@ class User(Record):
     weekly_km: float = Field(ge=0, le=250)
     weekly_km_source: Literal["manual", "auto"]
     notify_monday: bool
-    timezone: Annotated[Identifier, AfterValidator(_validate_timezone)]
+    # Not always an IANA name: a phone may report an offset such as GMT+05:30.
+    timezone: Identifier
     plan_start_date: CalendarDate
     created_at: Timestamp
 
@@ -75,6 +75,10 @@ class Run(Record):
         elif self.external_id is None or self.id != f"{self.source}:{self.external_id}":
             raise ValueError("the id of an imported run must be <source>:<externalId>")
         return self
+
+    def erase_if_deleted(self) -> Self:
+        """Return a deleted run with placeholders for everything that describes the run."""
+        return self.model_copy(update=DELETED_RUN_VALUES) if self.deleted_at else self
 
 
 class RunOverride(Record):
