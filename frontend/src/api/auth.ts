@@ -17,14 +17,24 @@ export const sessionSchema = tokenSchema.extend({
 const signInResponseSchema = sessionSchema.extend({
   user: userSchema.nullable(),
   baseline: baselineSchema.nullable(),
+  /** `previousAccountId`, if the server has no trace of it, as after a restore from a backup. */
+  lostAccountId: z.string().nullable(),
 });
 
 export type Session = z.infer<typeof sessionSchema>;
 export type Account = Session['account'];
 export type SignInResponse = z.infer<typeof signInResponseSchema>;
 
-export function createSession(api: Api, credential: IdentityCredential): Promise<SignInResponse> {
-  const body = { identityToken: credential.identityToken, nonce: credential.nonce };
+export function createSession(
+  api: Api,
+  credential: IdentityCredential,
+  previousAccountId: string | null,
+): Promise<SignInResponse> {
+  const body = {
+    identityToken: credential.identityToken,
+    nonce: credential.nonce,
+    previousAccountId,
+  };
   return api.request(
     (client) =>
       credential.provider === 'apple'

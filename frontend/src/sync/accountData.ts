@@ -14,22 +14,23 @@ export async function fetchAccountData(api: Api): Promise<PullPage[]> {
 }
 
 /**
- * Makes the account the owner of the phone's data, and stores its `pages`. Records with no owner
- * stay queued, and so join the account. Another owner's records are cleared.
+ * Makes the account the owner of the phone's data, and stores its `pages`. Records with no owner,
+ * or whose owner the server has lost, join the account. Another owner's records are cleared.
  */
 export async function joinAccount(
   connection: SqlConnection,
-  { account, user }: SignInResponse,
+  { account, user, lostAccountId }: SignInResponse,
   pages: PullPage[],
 ): Promise<void> {
   const { ownerUserId } = await readDeviceState(connection);
   if (ownerUserId === account.id) {
     // The server may have lost records with the session. The pages dequeue those that it has.
     await resetSyncState(connection);
-  } else if (ownerUserId !== null) {
+  } else if (ownerUserId === null || ownerUserId === lostAccountId) {
+    if (ownerUserId !== null) await resetSyncState(connection);
+    if (user) await deleteLocalSettings(connection);
+  } else {
     await clearDatabase(connection);
-  } else if (user) {
-    await deleteLocalSettings(connection);
   }
   for (const page of pages) await storePage(connection, page);
   await writeDeviceState(connection, { ownerUserId: account.id });

@@ -23,6 +23,7 @@ export function createServerState() {
     accountIdsByToken: new Map<string, string>(),
     issuedCursorsBySession: new Map<string, number>(),
     deletedAccountIds: new Set<string>(),
+    accountIdsByTransaction: new Map<string, string>(),
     now: DEFAULT_TEST_TIME,
     pageSize: 1000,
     exportStatus: 'ready' as Schemas['ExportResponse']['status'],
@@ -67,9 +68,14 @@ export function createHandlers(state: ServerState) {
     };
   }
 
+  function isKnownAccount(accountId: string) {
+    return state.accounts.has(accountId) || state.deletedAccountIds.has(accountId);
+  }
+
   function createSignInHandler(provider: 'apple' | 'google') {
     return http.post(`${TEST_API_URL}/auth/${provider}`, async ({ request }) => {
-      const { identityToken } = (await request.json()) as Schemas['GoogleSignInRequest'];
+      const { identityToken, previousAccountId = null } =
+        (await request.json()) as Schemas['GoogleSignInRequest'];
       const account =
         [...state.accounts.values()].find(
           ({ subject, summary }) => subject === identityToken && summary.provider === provider,
@@ -80,6 +86,8 @@ export function createHandlers(state: ServerState) {
         account: account.summary,
         user: listRecords(account, 'user')[0] ?? null,
         baseline: listRecords(account, 'baseline')[0] ?? null,
+        lostAccountId:
+          previousAccountId && !isKnownAccount(previousAccountId) ? previousAccountId : null,
       });
     });
   }
@@ -122,8 +130,19 @@ export function createHandlers(state: ServerState) {
   });
 
   const submitReceipt = requireAccount(async (account, request) => {
-    const { receipt } = (await request.json()) as Schemas['ReceiptRequest'];
-    const { plan, expiresAt } = JSON.parse(receipt.replace('dev-receipt:', ''));
+    const { receipt, shouldTransfer } = (await request.json()) as Schemas['ReceiptRequest'];
+    const { originalTransactionId, plan, expiresAt } = JSON.parse(
+      receipt.replace('dev-receipt:', ''),
+    );
+    const holder = state.accounts.get(
+      state.accountIdsByTransaction.get(originalTransactionId) ?? '',
+    );
+    if (holder && holder !== account) {
+      if (!shouldTransfer) return createErrorResponse(409, 'receipt_in_use');
+      const record = { pro: false, plan: null, expiresAt: null, updatedAt: state.now };
+      saveChange(holder, { type: 'entitlement', record });
+    }
+    state.accountIdsByTransaction.set(originalTransactionId, account.summary.id);
     const record = { pro: expiresAt > state.now, plan, expiresAt, updatedAt: state.now };
     saveChange(account, { type: 'entitlement', record });
     return HttpResponse.json<Schemas['Entitlement']>(record);

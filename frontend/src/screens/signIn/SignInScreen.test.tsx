@@ -157,3 +157,18 @@ describe('after a 401', () => {
     expect(await screen.findByRole('button', { name: 'Get started' })).toBeOnTheScreen();
   });
 });
+
+test('a runner whose account the server has lost keeps their data', async () => {
+  const { adapters, server } = await createSignedInDevice();
+  server.state.accounts.clear();
+  const app = renderApp(adapters);
+  await screen.findByText('Session expired');
+
+  pressButton('Continue with Google');
+  await screen.findByText('Keep your data?');
+  pressButton('Keep my data');
+
+  await screen.findByLabelText('Home');
+  const accountId = selectAccount(app.store.getState())!.id;
+  await waitFor(() => expect(server.listRecords(accountId, 'run')).toHaveLength(1));
+});

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { LinkButton } from '../../components/LinkButton';
 import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
@@ -12,25 +11,20 @@ import { TopBar } from '../../components/TopBar';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { selectIsSessionExpired, selectOwnerAccount } from '../../store/account/selectors';
 import { selectForecast } from '../../store/forecast/selectors';
-import { selectIsOnline, selectUnsyncedCount } from '../../store/sync/selectors';
+import { selectIsOnline } from '../../store/sync/selectors';
 import { spacing } from '../../theme';
-import { describeLostChanges, PROVIDER_NAMES } from '../account/accountText';
+import { PROVIDER_NAMES } from '../account/accountText';
 import { LegalLinks } from '../legal/LegalLinks';
 import type { ScreenProps } from '../routes';
 import { DevicesIllustration } from './DevicesIllustration';
+import { OwnerChangeSheet } from './OwnerChangeSheet';
 import { ProviderButton } from './ProviderButton';
 import { SignInHeader } from './SignInHeader';
 import { SignInNotice } from './SignInNotice';
 import { useSignIn } from './useSignIn';
 
-function describeAccountChange(unsyncedCount: number): string {
-  const warning = "This phone holds another account's data, and switching removes it from here.";
-  return unsyncedCount > 0 ? `${warning} ${describeLostChanges(unsyncedCount)}` : warning;
-}
-
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const isOnline = useAppSelector(selectIsOnline);
-  const unsyncedCount = useAppSelector(selectUnsyncedCount);
   const isSessionExpired = useAppSelector(selectIsSessionExpired);
   const ownerAccount = useAppSelector(selectOwnerAccount);
   const forecast = useAppSelector(selectForecast);
@@ -75,12 +69,8 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         </SettingsGroup>
       )}
       {state.status === 'confirming' && (
-        <ConfirmSheet
-          isVisible
-          isDestructive
-          title="Switch accounts?"
-          message={describeAccountChange(unsyncedCount)}
-          confirmLabel="Remove and switch"
+        <OwnerChangeSheet
+          ownerChange={state.ownerChange}
           onConfirm={state.confirm}
           onCancel={state.cancel}
         />

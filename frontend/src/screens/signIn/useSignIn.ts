@@ -4,13 +4,18 @@ import type { IdentityProvider } from '../../adapters/identity/types';
 import { useAppDispatch } from '../../hooks/storeHooks';
 import { useUnmountSignal } from '../../hooks/useUnmountSignal';
 import { type RequestFailure, revokeSession } from '../../store/account/session';
-import { authenticate, completeSignIn, type SignInResponse } from '../../store/account/signIn';
+import {
+  authenticate,
+  completeSignIn,
+  type OwnerChange,
+  type SignInResponse,
+} from '../../store/account/signIn';
 import { toastShown } from '../../store/toast/slice';
 
 export type SignInState =
   | { status: 'idle' | 'authenticating' | 'loading' }
-  /** Waits for the runner to agree that another account's data is cleared. */
-  | { status: 'confirming'; confirm: () => void; cancel: () => void }
+  /** Waits for the runner to agree to what happens to the phone's data. */
+  | { status: 'confirming'; ownerChange: OwnerChange; confirm: () => void; cancel: () => void }
   | { status: 'failed'; failure: RequestFailure; retry: () => void };
 
 interface SignIn {
@@ -36,9 +41,10 @@ export function useSignIn(onSignedIn: () => void): SignIn {
     }
   }
 
-  function requestConfirmation(response: SignInResponse): void {
+  function requestConfirmation(response: SignInResponse, ownerChange: OwnerChange): void {
     setState({
       status: 'confirming',
+      ownerChange,
       confirm: () => void loadAccount(response),
       cancel: () => {
         void dispatch(revokeSession(response));
@@ -54,8 +60,8 @@ export function useSignIn(onSignedIn: () => void): SignIn {
       setState({ status: 'idle' });
     } else if (outcome.status !== 'authenticated') {
       setState({ status: 'failed', failure: outcome.status, retry: () => void signIn(provider) });
-    } else if (outcome.replacesOwner) {
-      requestConfirmation(outcome.response);
+    } else if (outcome.ownerChange) {
+      requestConfirmation(outcome.response, outcome.ownerChange);
     } else {
       await loadAccount(outcome.response);
     }

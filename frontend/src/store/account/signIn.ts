@@ -11,11 +11,18 @@ import { writeSession } from './storedSession';
 
 export type { SignInResponse };
 
+/** What a sign-in does with data that belongs to an account other than the one signing in. */
+export type OwnerChange = 'clearsData' | 'keepsData';
+
 export type AuthenticationOutcome =
-  /** `replacesOwner`: completing this sign-in clears another account's data from the phone. */
-  | { status: 'authenticated'; response: SignInResponse; replacesOwner: boolean }
+  | { status: 'authenticated'; response: SignInResponse; ownerChange: OwnerChange | null }
   | { status: 'cancelled' }
   | { status: RequestFailure };
+
+function findOwnerChange(ownerUserId: string | null, response: SignInResponse): OwnerChange | null {
+  if (ownerUserId === null || ownerUserId === response.account.id) return null;
+  return ownerUserId === response.lostAccountId ? 'keepsData' : 'clearsData';
+}
 
 /** The first step of a sign-in. It changes nothing on the phone. */
 export function authenticate(provider: IdentityProvider): AppThunk<Promise<AuthenticationOutcome>> {
@@ -23,10 +30,10 @@ export function authenticate(provider: IdentityProvider): AppThunk<Promise<Authe
     try {
       const credential = await adapters.identity.requestCredential(provider);
       if (!credential) return { status: 'cancelled' };
-      const response = await createSession(createApi(adapters.network), credential);
       const ownerUserId = selectOwnerUserId(getState());
-      const replacesOwner = ownerUserId !== null && ownerUserId !== response.account.id;
-      return { status: 'authenticated', response, replacesOwner };
+      const response = await createSession(createApi(adapters.network), credential, ownerUserId);
+      const ownerChange = findOwnerChange(selectOwnerUserId(getState()), response);
+      return { status: 'authenticated', response, ownerChange };
     } catch (error) {
       return { status: dispatch(classifyFailure(error)) };
     }
