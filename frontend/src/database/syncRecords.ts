@@ -1,7 +1,9 @@
 import type { SqlConnection } from '../adapters/sqlite/types';
-import type { Change } from '../domain/records';
+import type { Change, Connection, Timestamp } from '../domain/records';
+import { findLastImportTime } from '../domain/weeklyDistance';
 import { writeDeviceState } from './deviceState';
-import { upsertRecords } from './recordWrites';
+import { readUndatedChanges } from './recordQueries';
+import { upsertRecords, writeLocalChanges } from './recordWrites';
 import { dequeueChanges, findOutdatedIndexes } from './syncQueue';
 
 /** Stores the server's `changes`. Only a queued write with a later `updatedAt` is kept instead. */
@@ -9,21 +11,43 @@ export async function storeRemoteChanges(
   connection: SqlConnection,
   changes: Change[],
 ): Promise<void> {
+  const remoteHealth = findHealthConnection(changes);
+  const localHealth = remoteHealth && (await readHealthConnection(connection));
   const outdatedIndexes = await findOutdatedIndexes(connection, changes);
   const currentChanges = changes.filter((_, index) => !outdatedIndexes.has(index));
   await upsertRecords(connection, currentChanges);
   await dequeueChanges(connection, currentChanges);
+  if (remoteHealth && localHealth) {
+    const winner = findHealthConnection(currentChanges) ?? localHealth;
+    await keepImportTime(connection, winner, findLastImportTime([localHealth, remoteHealth]));
+  }
 }
 
-/**
- * Deletes the local records that must not replace an existing account's: User, Baseline, and a
- * Connection with no import time, which would erase the one behind the imported weekly distance.
- */
+function findHealthConnection(changes: Change[]): Connection | undefined {
+  return changes
+    .flatMap((change) => (change.type === 'connection' ? [change.record] : []))
+    .find(({ kind }) => kind === 'health');
+}
+
+async function readHealthConnection(connection: SqlConnection): Promise<Connection | undefined> {
+  return findHealthConnection(await readUndatedChanges(connection));
+}
+
+/** The imported weekly distance ends at `lastSyncAt`, so it survives whichever write wins. */
+async function keepImportTime(
+  connection: SqlConnection,
+  winner: Connection,
+  lastSyncAt: Timestamp | null,
+): Promise<void> {
+  if (winner.lastSyncAt === lastSyncAt) return;
+  await writeLocalChanges(connection, [{ type: 'connection', record: { ...winner, lastSyncAt } }]);
+}
+
+/** Deletes the User and Baseline, which must not replace those of an existing account. */
 export async function deleteLocalSettings(connection: SqlConnection): Promise<void> {
   await connection.execAsync(
-    `DELETE FROM records
-     WHERE type IN ('user', 'baseline') OR (type = 'connection' AND body ->> 'lastSyncAt' IS NULL);
-     DELETE FROM write_queue WHERE (type, key) NOT IN (SELECT type, key FROM records);`,
+    `DELETE FROM records WHERE type IN ('user', 'baseline');
+     DELETE FROM write_queue WHERE type IN ('user', 'baseline');`,
   );
 }
 
