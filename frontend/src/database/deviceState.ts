@@ -18,6 +18,8 @@ const deviceStateSchema = z.object({
     .object({ receipt: z.string(), isRejected: z.boolean() })
     .nullable()
     .default(null),
+  /** Set by a purchase or a restore, until the server answers: only those move a subscription. */
+  shouldTransferReceipt: z.boolean().default(false),
   healthStatus: z.enum(['off', 'connected', 'denied', 'unavailable', 'error']).default('off'),
   healthChangeToken: z.string().nullable().default(null),
   healthReadAt: z.string().nullable().default(null),

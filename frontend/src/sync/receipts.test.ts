@@ -6,6 +6,7 @@ import {
   signIn,
   syncInOrder,
 } from '../../test/server/device';
+import { signOut } from '../store/account/thunks';
 import { selectIsPro, selectSubscription } from '../store/billing/selectors';
 import { purchasePlan, restorePurchases } from '../store/billing/thunks';
 import { refreshApp } from '../store/lifecycle';
@@ -85,4 +86,77 @@ test.each([
   await syncInOrder(device);
 
   expect(selectIsPro(device.store.getState())).toBe(expected);
+});
+
+describe('Restore after a rejection', () => {
+  async function createRejectedSubscriber() {
+    const device = await createSignedInDevice();
+    await device.store.dispatch(purchasePlan('yearly'));
+    device.server.failOnce(RECEIPT_ROUTE, 422, 'receipt_rejected');
+    await syncInOrder(device);
+    return device;
+  }
+
+  test('gives Pro only once the server has accepted the receipt', async () => {
+    const { store, server } = await createRejectedSubscriber();
+    const proStates: boolean[] = [];
+    server.runBeforeResponse(RECEIPT_ROUTE, async () =>
+      proStates.push(selectIsPro(store.getState())),
+    );
+
+    expect(await store.dispatch(restorePurchases())).toBe('restored');
+    expect(proStates).toEqual([false]);
+  });
+
+  test.each([
+    [422, 'receipt_rejected', 'notFound'],
+    [503, 'service_unavailable', 'failed'],
+  ] as const)('reports a %i %s as %s', async (status, code, expected) => {
+    const { store, server } = await createRejectedSubscriber();
+    server.failOnce(RECEIPT_ROUTE, status, code);
+
+    expect(await store.dispatch(restorePurchases())).toBe(expected);
+    expect(selectIsPro(store.getState())).toBe(false);
+  });
+});
+
+describe("another account on the subscriber's phone", () => {
+  async function switchAccount() {
+    const device = await createSubscriber();
+    await device.store.dispatch(signOut());
+    await device.store.dispatch(refreshApp());
+    const otherAccountId = await signIn(device.store, 'apple');
+    const listProAccountIds = () =>
+      [device.accountId, otherAccountId].filter(
+        (accountId) => device.server.listRecords(accountId, 'entitlement')[0]?.pro,
+      );
+    return { ...device, otherAccountId, listProAccountIds };
+  }
+
+  test('does not take the subscription by signing in', async () => {
+    const { store, accountId, listProAccountIds } = await switchAccount();
+    expect(listProAccountIds()).toEqual([accountId]);
+    expect(selectSubscription(store.getState()).status).toBe('free');
+  });
+
+  test('does not take it at a renewal', async () => {
+    const device = await switchAccount();
+    device.adapters.billing.renewSubscription();
+    await device.store.dispatch(refreshApp());
+    await syncInOrder(device);
+    expect(device.listProAccountIds()).toEqual([device.accountId]);
+  });
+
+  test('takes it with Restore', async () => {
+    const device = await switchAccount();
+    await device.store.dispatch(restorePurchases());
+    expect(device.listProAccountIds()).toEqual([device.otherAccountId]);
+  });
+
+  test('takes it with a purchase', async () => {
+    const device = await switchAccount();
+    await device.store.dispatch(purchasePlan('yearly'));
+    await syncInOrder(device);
+    expect(device.listProAccountIds()).toEqual([device.otherAccountId]);
+  });
 });

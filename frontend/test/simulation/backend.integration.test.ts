@@ -4,6 +4,7 @@ import { selectIsPro } from '../../src/store/billing/selectors';
 import { purchasePlan, restorePurchases } from '../../src/store/billing/thunks';
 import { selectRuns, selectUser } from '../../src/store/data/selectors';
 import { commitEdit } from '../../src/store/data/transactions';
+import { refreshApp } from '../../src/store/lifecycle';
 import { addRun } from '../../src/store/runs/thunks';
 import { startAutomaticSync } from '../../src/store/sync/automaticSync';
 import { createRun } from '../factories';
@@ -108,6 +109,19 @@ test('Pro follows the account, and Restore moves it to another', async () => {
 
   expect(getSnapshot(other).entitlement?.pro).toBe(true);
   expect(selectIsPro(second.store.getState())).toBe(false);
+});
+
+test("another account's sign-in leaves the subscription where it is", async () => {
+  const { first } = await createDevices();
+  await first.store.dispatch(purchasePlan('yearly'));
+  await syncInOrder(first);
+  const other = await createSimulatedDevice(API_URL, createUniqueAccount());
+  other.adapters.billing = first.adapters.billing;
+
+  await other.store.dispatch(refreshApp());
+  await syncInOrder(other, first);
+
+  expect([first, other].map(({ store }) => selectIsPro(store.getState()))).toEqual([true, false]);
 });
 
 test("an export's link serves a zip file", async () => {

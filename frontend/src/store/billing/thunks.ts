@@ -1,6 +1,9 @@
 import type { BillingPlan, PurchaseResult, StoreEntitlement } from '../../adapters/billing/types';
 import type { PlanKey } from '../../domain/records';
+import { selectOwnerUserId } from '../account/selectors';
+import { selectDeviceState } from '../data/selectors';
 import { commitEdit } from '../data/transactions';
+import { syncNow } from '../sync/thunks';
 import { reportError } from '../toast/thunks';
 import type { AppThunk } from '../types';
 import { selectIsPro } from './selectors';
@@ -25,12 +28,18 @@ export function fetchStoreEntitlement(): AppThunk<Promise<StoreEntitlement | nul
   };
 }
 
+/** Stores the purchase. The next sync gives it to this account, even if another one holds it. */
+function claimEntitlement(storeEntitlement: StoreEntitlement | null): AppThunk<Promise<boolean>> {
+  const shouldTransferReceipt = storeEntitlement !== null;
+  return commitEdit(() => ({ device: { storeEntitlement, shouldTransferReceipt } }));
+}
+
 export function purchasePlan(plan: PlanKey): AppThunk<Promise<PurchaseOutcome>> {
   return async (dispatch, _getState, { adapters }) => {
     try {
       const result = await adapters.billing.purchase(plan);
       if (result.status === 'purchased') {
-        await dispatch(commitEdit(() => ({ device: { storeEntitlement: result.entitlement } })));
+        await dispatch(claimEntitlement(result.entitlement));
       }
       return result.status;
     } catch (error) {
@@ -40,23 +49,20 @@ export function purchasePlan(plan: PlanKey): AppThunk<Promise<PurchaseOutcome>> 
   };
 }
 
+/** With an account, waits for the server's answer. A rejected receipt gives no Pro until then. */
 export function restorePurchases(): AppThunk<Promise<RestoreOutcome>> {
   return async (dispatch, getState, { adapters }) => {
     try {
-      const storeEntitlement = await adapters.billing.restore();
-      await dispatch(
-        commitEdit(({ snapshot: { device } }) => {
-          // The next sync submits an accepted receipt again, which moves it to this account.
-          const submittedReceipt = device.submittedReceipt?.isRejected
-            ? device.submittedReceipt
-            : null;
-          return { device: { storeEntitlement, submittedReceipt } };
-        }),
-      );
+      await dispatch(claimEntitlement(await adapters.billing.restore()));
     } catch (error) {
       dispatch(reportError(error));
       return 'failed';
     }
-    return selectIsPro(getState()) ? 'restored' : 'notFound';
+    await dispatch(syncNow());
+    const state = getState();
+    if (selectIsPro(state)) return 'restored';
+    const isUnanswered =
+      selectOwnerUserId(state) !== null && selectDeviceState(state).shouldTransferReceipt;
+    return isUnanswered ? 'failed' : 'notFound';
   };
 }

@@ -4,6 +4,7 @@ import { pushChanges } from '../../sync/push';
 import { submitReceipt } from '../../sync/receipts';
 import { classifyFailure, renewSessionIfDue, runWithSession } from '../account/session';
 import { selectUnsubmittedEntitlement } from '../billing/selectors';
+import { selectDeviceState } from '../data/selectors';
 import { commitEdit } from '../data/transactions';
 import type { AppThunk } from '../types';
 import { syncFailed, syncSucceeded } from './slice';
@@ -14,8 +15,11 @@ function exchangeChanges(): AppThunk<Promise<void>> {
       runWithSession(async (context) => {
         await pullChanges(context);
         await pushChanges(context);
-        const purchase = selectUnsubmittedEntitlement(getState());
-        if (purchase) await submitReceipt(context, purchase.receipt);
+        const { storeEntitlement, shouldTransferReceipt } = selectDeviceState(getState());
+        const purchase = shouldTransferReceipt
+          ? storeEntitlement
+          : selectUnsubmittedEntitlement(getState());
+        if (purchase) await submitReceipt(context, purchase.receipt, shouldTransferReceipt);
         await dispatch(renewSessionIfDue());
       }),
     );
