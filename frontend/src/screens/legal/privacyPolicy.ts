@@ -9,7 +9,7 @@ export const PRIVACY_POLICY: LegalDocument = {
     {
       heading: 'On your phone',
       paragraphs: [
-        'The app stores each run’s date, start time, distance, duration, type and source; your units, goal, weekly mileage and time zone; and your forecasts, saved scenarios and Monday reports. Forecasts are calculated on the phone.',
+        'The app stores each run’s date, start time, distance, duration, type and source; your units, goal, weekly mileage and time zone; and your forecasts, saved scenarios and Monday reports. Forecasts are calculated on the phone, and also on our server when a run arrives from a connected activity service.',
         'The Monday report is scheduled by your phone. It does not pass through a server. Your phone’s own backup may include the app’s data.',
       ],
     },
@@ -25,7 +25,7 @@ export const PRIVACY_POLICY: LegalDocument = {
       paragraphs: [
         'Apple or Google gives us an identifier for your account and, if you share it, your email address. We never see your password. We email you only to send an export you asked for, or to confirm that your account was deleted.',
         'Your runs, including those imported from Health, and your settings, forecasts, scenarios and connection status are then copied to our server, so that they reach your other devices. The server also keeps a record of each signed-in session and, for Apple, an encrypted token that lets us revoke the sign-in.',
-        'Server logs record each request’s path, result and timing, with no run data. Your IP address is used briefly to limit repeated requests.',
+        'Server logs record each request’s path, result and timing, with no run data and no IP address. Your IP address is used briefly to limit repeated requests.',
       ],
     },
     {
@@ -50,6 +50,7 @@ export const PRIVACY_POLICY: LegalDocument = {
       heading: 'Exporting and deleting',
       paragraphs: [
         'With an account, you can export your data from Settings, free of charge. The export file is deleted from our server after a day.',
+        'When a deleted run reaches our server, or you delete it at the connected activity service, we erase its date, start time, distance, duration and type. We keep its identifier, source and time of deletion, so that your other devices remove it too. Past forecasts that were based on it keep its distance and duration until you delete your account.',
         'Delete account, in Settings, removes your data from our server and from your phone, and revokes our access to Apple sign-in and the activity service. We keep only a random account identifier, so that your other devices know to clear their copy. Without an account, Erase my data clears the phone.',
       ],
     },
