@@ -18,6 +18,7 @@ from tests.support.factories import (
     create_one_of_each,
     create_receipt,
     create_run,
+    create_run_override,
 )
 from tests.support.inspection import list_files
 from tests.support.jobs import list_jobs, retry_jobs, run_due_jobs
@@ -165,3 +166,19 @@ def test_csv_leaves_out_deleted_runs(runtime, device):
     device.push(create_run(id="live"), create_run(id="deleted", deletedAt=EARLIER))
 
     assert [row["id"] for row in export_csv(runtime, device, "runs.csv")] == ["live"]
+
+
+def test_csv_applies_the_override_of_a_run(runtime, device):
+    device.push(
+        create_imported_run("health", "1", kind="easy"),
+        create_run_override(runId="health:1", kind="hard", excluded=True),
+    )
+
+    [row] = export_csv(runtime, device, "runs.csv")
+    assert (row["kind"], row["excluded"]) == ("hard", "True")
+
+
+def test_csv_lists_the_copies_of_a_run_once(runtime, device):
+    device.push(create_imported_run("health", "1"), create_run(id="official"))
+
+    assert [row["id"] for row in export_csv(runtime, device, "runs.csv")] == ["official"]
