@@ -1,8 +1,13 @@
-import { canBeBaseline } from './baseline';
-import { compareStrings } from './compare';
+import { canBeBaseline, findBestRun } from './baseline';
 import { addLocalDays } from './dates';
 import type { DistinctRun } from './deduplication';
-import { computeWeekTarget, type ForecastResult, PLAN_WEEK_COUNT } from './forecast';
+import { RACE_DISTANCES } from './distances';
+import {
+  computeWeekTarget,
+  type ForecastResult,
+  PLAN_WEEK_COUNT,
+  predictRaceTime,
+} from './forecast';
 import { findForecastBefore, recomputeForecast } from './forecastHistory';
 import { subtractRoundedDurations } from './format';
 import { getPlanWeekNumber, getPlanWeekStart } from './plan';
@@ -28,7 +33,9 @@ export interface PlanComparison {
   /** The week of the reference curve that is compared; 0 is its start. */
   week: number;
   targetS: number;
-  /** Whole seconds; negative when today's time is slower than `targetS`. */
+  /** The time that is judged, at the goal distance. */
+  timeS: number;
+  /** Whole seconds; negative when `timeS` is slower than `targetS`. */
   aheadS: number;
 }
 
@@ -36,7 +43,7 @@ export type ProgressStatus = { kind: 'upcoming' } | { kind: 'needsEffort' } | Pl
 
 export interface Progress {
   status: ProgressStatus;
-  /** The newest race or hard run of the last four weeks. */
+  /** The best race or hard run of the last four weeks, preferring those after week 1. */
   recentEffort: DistinctRun | null;
   /** The predicted time at the end of each week, from week 0. The last one is today's. */
   weeklyTimesS: number[];
@@ -54,33 +61,51 @@ function findRecentEffort({ user, runs, today }: ProgressInputs): DistinctRun | 
   const planEndDate = addLocalDays(getPlanWeekStart(user.planStartDate, PLAN_WEEK_COUNT), 6);
   const windowEndDate = today < planEndDate ? today : planEndDate;
   const cutoffDate = addLocalDays(windowEndDate, -EFFORT_WINDOW_DAYS);
-  const efforts = runs
-    .filter((run) => run.kind !== 'easy' && canBeBaseline(run) && run.localDate > cutoffDate)
-    .sort((left, right) => compareStrings(left.localDate, right.localDate));
-  return efforts.at(-1) ?? null;
+  const efforts = runs.filter(
+    (run) => run.kind !== 'easy' && canBeBaseline(run) && run.localDate > cutoffDate,
+  );
+  const midPlanEfforts = efforts.filter((run) => getComparisonWeek(user, run.localDate) > 0);
+  return findBestRun(midPlanEfforts) ?? findBestRun(efforts) ?? null;
 }
 
-/** Fitness shows only in a hard effort, so the curve is read in the week of the newest one. */
-function getComparisonWeek({ user, today }: ProgressInputs, effort: DistinctRun | null): number {
-  if (getPlanWeekNumber(user.planStartDate, today) > PLAN_WEEK_COUNT) return PLAN_WEEK_COUNT;
-  const week = getClampedWeek(user, effort?.localDate ?? today);
-  // The reference is fixed when week 1 ends, so it starts from the runs of that week.
+/** The reference is fixed when week 1 ends, so that week is compared with the curve's start. */
+function getComparisonWeek(user: User, localDate: LocalDate): number {
+  const week = getClampedWeek(user, localDate);
   return week === 1 ? 0 : week;
 }
 
-function compareWithPlan({ reference, todayS }: ProgressInputs, week: number): PlanComparison {
+function compareWithPlan(reference: ForecastResult, week: number, timeS: number): PlanComparison {
   const targetS = computeWeekTarget(reference.todayS, reference.gainFraction, week);
-  const aheadS = subtractRoundedDurations(targetS, todayS);
+  const aheadS = subtractRoundedDurations(targetS, timeS);
   const isOnTrack = Math.abs(aheadS) <= ON_TRACK_TOLERANCE * targetS;
-  if (isOnTrack) return { kind: 'onTrack', week, targetS, aheadS };
-  return { kind: aheadS > 0 ? 'ahead' : 'behind', week, targetS, aheadS };
+  if (isOnTrack) return { kind: 'onTrack', week, targetS, timeS, aheadS };
+  return { kind: aheadS > 0 ? 'ahead' : 'behind', week, targetS, timeS, aheadS };
+}
+
+/** Mid-plan, `effort` is judged by its own time in its own week, whichever run is the baseline. */
+function compareEffort(inputs: ProgressInputs, effort: DistinctRun): PlanComparison {
+  const { user, reference, todayS, today } = inputs;
+  const effortS = predictRaceTime(effort, RACE_DISTANCES[user.goalDistance].distanceM);
+  if (getPlanWeekNumber(user.planStartDate, today) > PLAN_WEEK_COUNT) {
+    return compareWithPlan(reference, PLAN_WEEK_COUNT, Math.min(effortS, todayS));
+  }
+  const week = getComparisonWeek(user, effort.localDate);
+  return compareWithPlan(reference, week, week === 0 ? todayS : effortS);
+}
+
+/** Whether `status` is a time at or under the reference forecast for week 12. */
+export function isFinalTargetMet(status: ProgressStatus): boolean {
+  return 'aheadS' in status && status.week === PLAN_WEEK_COUNT && status.aheadS >= 0;
 }
 
 function computeStatus(inputs: ProgressInputs, effort: DistinctRun | null): ProgressStatus {
-  if (inputs.today < inputs.user.planStartDate) return { kind: 'upcoming' };
-  const comparison = compareWithPlan(inputs, getComparisonWeek(inputs, effort));
-  // An old or easy run can prove that the runner is ahead, but never that they are behind.
-  return effort || comparison.kind === 'ahead' ? comparison : { kind: 'needsEffort' };
+  const { user, reference, todayS, today } = inputs;
+  if (today < user.planStartDate) return { kind: 'upcoming' };
+  if (effort) return compareEffort(inputs, effort);
+  const comparison = compareWithPlan(reference, getComparisonWeek(user, today), todayS);
+  // An old or easy run can prove a gain, but never that the runner is behind.
+  const isGainProven = comparison.kind === 'ahead' || isFinalTargetMet(comparison);
+  return isGainProven ? comparison : { kind: 'needsEffort' };
 }
 
 export function computeProgress(inputs: ProgressInputs): Progress {

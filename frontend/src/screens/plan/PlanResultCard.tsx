@@ -58,7 +58,7 @@ export function PlanResultCard(): ReactElement | null {
         <Stat label="Now">
           <TimeText
             variant="numberSmall"
-            seconds={forecast.todayS}
+            seconds={'timeS' in progress.status ? progress.status.timeS : forecast.todayS}
             color={isReached ? 'gain' : 'text'}
           />
         </Stat>

@@ -4,6 +4,7 @@ import { createOnboardedRunner } from '../../../test/factories';
 import { addRunInWeek, advanceToWeek } from '../../../test/planHelpers';
 import { createProRunner, pressButton, renderHome } from '../../../test/screenHelpers';
 import { selectRuns } from '../../store/data/selectors';
+import { setBaseline } from '../../store/forecast/thunks';
 import { refreshApp } from '../../store/lifecycle';
 import { deleteManualRun } from '../../store/runs/thunks';
 
@@ -38,9 +39,9 @@ it('waits for week 1', async () => {
 });
 
 it.each([
-  [2900, 'Ahead of plan', "35 s faster than week 3's target"],
-  [2935, 'On track', "Level with week 3's target"],
-  [2975, 'Behind plan', "40 s slower than week 3's target"],
+  [2900, 'Ahead of plan', '35 s faster than your starting forecast for week 3'],
+  [2935, 'On track', 'Level with your starting forecast for week 3'],
+  [2975, 'Behind plan', '40 s slower than your starting forecast for week 3'],
 ])('shows %i s in week 3 as "%s"', async (durationS, title, summary) => {
   const runner = await createProRunner();
   await addRunInWeek(runner, 3, { durationS });
@@ -74,13 +75,33 @@ it('asks for a hard effort after four weeks without one, and opens the run form'
   expect(screen.getByRole('button', { name: 'Save run' })).toBeOnTheScreen();
 });
 
+it('shows the time of the effort that it judges when another run is the baseline', async () => {
+  const runner = await createProRunner();
+  await runner.store.dispatch(setBaseline(selectRuns(runner.store.getState())[0].id));
+  await addRunInWeek(runner, 6, { durationS: 2820 });
+  await openProgress(runner);
+
+  expect(screen.getByText('Effort')).toBeOnTheScreen();
+  expect(screen.getByText('47:00')).toBeOnTheScreen();
+});
+
+it('asks for no effort once the 12-week forecast is met', async () => {
+  const runner = await createProRunner();
+  await addRunInWeek(runner, 6, { durationS: 2845 });
+  await advanceToWeek(runner, 13);
+  await openProgress(runner);
+
+  expect(screen.getByText('5 s faster than your starting forecast for week 12')).toBeOnTheScreen();
+  expect(screen.queryByText('Add a hard run')).toBeNull();
+});
+
 it('shows the result after week 12', async () => {
   const runner = await createProRunner();
   await addRunInWeek(runner, 13, { durationS: 2820 });
   await openProgress(runner);
 
   expect(screen.getByText('10K · Plan complete')).toBeOnTheScreen();
-  expect(screen.getByText("30 s faster than week 12's target")).toBeOnTheScreen();
+  expect(screen.getByText('30 s faster than your starting forecast for week 12')).toBeOnTheScreen();
 });
 
 it('asks for a run when the last one is deleted', async () => {

@@ -9,7 +9,7 @@ import { IconBadge } from '../../components/IconBadge';
 import { Stat, StatRow } from '../../components/Stat';
 import { TimeText } from '../../components/TimeText';
 import type { ForecastResult } from '../../domain/forecast';
-import type { Progress } from '../../domain/progress';
+import { isFinalTargetMet, type Progress } from '../../domain/progress';
 import { spacing, toneColors } from '../../theme';
 import {
   EFFORT_REQUEST_TEXT,
@@ -33,7 +33,9 @@ export function StatusCard({
 }: StatusCardProps): ReactElement {
   const { title, icon, tone } = STATUS_STYLES[status.kind];
   const comparison = 'targetS' in status ? status : null;
-  const isEffortRequested = status.kind !== 'upcoming' && !recentEffort;
+  const isEffortRequested =
+    status.kind !== 'upcoming' && !recentEffort && !isFinalTargetMet(status);
+  const judgedTimeS = comparison?.timeS ?? todayS;
   return (
     <Card style={styles.card}>
       <View accessible style={styles.header}>
@@ -50,8 +52,8 @@ export function StatusCard({
         <Stat label="Start">
           <TimeText variant="numberSmall" seconds={reference.todayS} color="textSecondary" />
         </Stat>
-        <Stat label="Today">
-          <TimeText variant="numberSmall" seconds={todayS} />
+        <Stat label={judgedTimeS === todayS ? 'Today' : 'Effort'}>
+          <TimeText variant="numberSmall" seconds={judgedTimeS} />
         </Stat>
         {comparison && comparison.week > 0 ? (
           <Stat label={`Week ${comparison.week}`}>

@@ -28,12 +28,12 @@ export function formatStatus(status: ProgressStatus): string {
   return STATUS_STYLES[status.kind].title;
 }
 
-/** One line, such as "35 s faster than week 3's target". */
+/** One line, such as "35 s faster than your starting forecast for week 3". */
 export function summarizeStatus(status: ProgressStatus): string {
   if (status.kind === 'upcoming') return 'Tracking begins with week 1';
   if (status.kind === 'needsEffort') return 'None in the last four weeks';
   const { aheadS, week } = status;
-  const targetText = week === 0 ? 'your starting time' : `week ${week}'s target`;
+  const targetText = week === 0 ? 'your starting time' : `your starting forecast for week ${week}`;
   if (aheadS === 0) return `Level with ${targetText}`;
   return `${formatDurationDifference(aheadS)} ${aheadS > 0 ? 'faster' : 'slower'} than ${targetText}`;
 }
@@ -49,6 +49,6 @@ export function explainComparison(
   if (!recentEffort) return 'Compared with where your starting forecast is now.';
   const dateText = formatShortDate(recentEffort.localDate);
   return comparison.week === 0
-    ? `Your last hard effort, on ${dateText}, is the starting point. A race or hard run from week 2 will show your gain.`
-    : `Compared with your starting forecast in the week of your last hard effort, ${dateText}.`;
+    ? `Your effort on ${dateText} belongs to the starting point. A race or hard run from week 2 will show your gain.`
+    : `Your best recent effort, on ${dateText}, is compared with your starting forecast for that week.`;
 }
