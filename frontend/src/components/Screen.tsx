@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } fr
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '../theme';
+import { ToastSlot } from './ToastSlot';
 
 interface ScreenProps {
   children: ReactNode;
@@ -59,6 +60,7 @@ export function Screen({
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
+        <ToastSlot />
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </KeyboardAvoidingView>
     </SafeAreaView>

@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { colors, radii, sizes, spacing, toneColors, type Tone } from '../theme';
 import { AppText } from './AppText';
@@ -17,7 +16,7 @@ interface ToastProps {
 
 const AUTO_DISMISS_MS = 5000;
 
-/** Overlays the top of its parent. An error stays until it is dismissed. */
+/** An error stays until it is dismissed. */
 export function Toast({ message, tone = 'error', onDismiss }: ToastProps): ReactElement {
   const handleTimeout = useEffectEvent(onDismiss);
   useAnnouncement(message);
@@ -28,30 +27,27 @@ export function Toast({ message, tone = 'error', onDismiss }: ToastProps): React
   }, [message, tone]);
 
   return (
-    <SafeAreaView edges={['top', 'left', 'right']} style={styles.overlay}>
-      <View role="alert" style={styles.toast}>
-        <Icon name={TONE_ICONS[tone]} color={toneColors[tone]} />
-        <AppText variant="bodySmall" style={styles.message}>
-          {message}
-        </AppText>
-        <IconButton icon="close" label="Dismiss message" size={sizes.icon} onPress={onDismiss} />
-      </View>
-    </SafeAreaView>
+    <View role="alert" style={styles.toast}>
+      <Icon name={TONE_ICONS[tone]} color={toneColors[tone]} />
+      <AppText variant="bodySmall" style={styles.message}>
+        {message}
+      </AppText>
+      <IconButton icon="close" label="Dismiss message" size={sizes.icon} onPress={onDismiss} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    margin: spacing.md,
+    marginHorizontal: spacing.lg,
+    marginVertical: spacing.sm,
     padding: spacing.xs,
     paddingLeft: spacing.lg,
     borderRadius: radii.control,
     backgroundColor: colors.border,
-    boxShadow: `0 8px 24px ${colors.backdrop}`,
   },
   message: { flex: 1, paddingVertical: spacing.sm },
 });

@@ -14,6 +14,7 @@ import type { TabParamList } from '../screens/routes';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { WhatIfScreen } from '../screens/whatIf/WhatIfScreen';
 import { colors, fonts, sizes, spacing } from '../theme';
+import { ToastLayout } from './ToastLayout';
 import { useEventNavigation } from './useEventNavigation';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
@@ -45,6 +46,7 @@ export function TabNavigator(): ReactElement {
   return (
     <Tabs.Navigator
       screenListeners={{ tabPress: playSelectionHaptic }}
+      screenLayout={({ children }) => <ToastLayout>{children}</ToastLayout>}
       screenOptions={{
         headerShown: false,
         tabBarStyle,

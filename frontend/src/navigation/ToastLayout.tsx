@@ -2,24 +2,21 @@ import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 
 import { Toast } from '../components/Toast';
+import { ToastContext } from '../components/ToastSlot';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
 import { selectToast, toastDismissed } from '../store/toast/slice';
 
-/** Shows the toast inside the focused screen: on iOS a modal screen covers the root view. */
+/** Passes the toast to the focused screen only, because the other screens stay mounted. */
 export function ToastLayout({ children }: PropsWithChildren): ReactElement {
   const dispatch = useAppDispatch();
   const toast = useAppSelector(selectToast);
   const isFocused = useIsFocused();
-  return (
-    <>
-      {children}
-      {toast && isFocused && (
-        <Toast
-          message={toast.text}
-          tone={toast.tone === 'success' ? 'gain' : toast.tone}
-          onDismiss={() => dispatch(toastDismissed())}
-        />
-      )}
-    </>
+  const toastElement = toast && isFocused && (
+    <Toast
+      message={toast.text}
+      tone={toast.tone === 'success' ? 'gain' : toast.tone}
+      onDismiss={() => dispatch(toastDismissed())}
+    />
   );
+  return <ToastContext value={toastElement}>{children}</ToastContext>;
 }
