@@ -15,7 +15,8 @@ export type StackParamList = {
   Welcome: undefined;
   Onboarding: undefined;
   Reveal: undefined;
-  SignIn: undefined;
+  /** `reason` is the action that needs an account. */
+  SignIn: { reason: 'export' } | undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   BaselinePicker: undefined;
   /** `run` is the manual run to edit; without it the form adds one. */

@@ -97,3 +97,23 @@ test('a failed export says to try again', async () => {
   pressButton(/Export my data/);
   expect(await screen.findByText("Couldn't prepare your export. Try again.")).toBeOnTheScreen();
 });
+
+test('reconnecting clears the error of an offline export', async () => {
+  const { adapters } = await openSettings();
+  act(() => adapters.network.setOnline(false));
+  pressButton(/Export my data/);
+  await screen.findByText(/Exporting needs a connection/);
+
+  await act(async () => adapters.network.setOnline(true));
+
+  expect(screen.queryByText(/Exporting needs a connection/)).toBeNull();
+});
+
+test('without an account, exporting says why it opens Sign-in', async () => {
+  await renderHome((await createSignedOutDevice()).adapters);
+  await openTab('Settings');
+
+  pressButton(/Export my data/);
+
+  expect(await screen.findByText('Sign in to export')).toBeOnTheScreen();
+});

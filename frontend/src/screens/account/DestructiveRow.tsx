@@ -4,6 +4,7 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import type { IconName } from '../../components/Icon';
 import { usePendingTask } from '../../hooks/usePendingTask';
 import { TaskRow } from './TaskRow';
+import { useTaskError } from './useTaskError';
 
 interface DestructiveRowProps {
   icon: IconName;
@@ -31,7 +32,7 @@ export function DestructiveRow({
 }: DestructiveRowProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const { isPending, startTask } = usePendingTask();
-  const [error, setError] = useState<string | null>(null);
+  const [error, setError] = useTaskError();
 
   function handleConfirm(): void {
     setIsOpen(false);

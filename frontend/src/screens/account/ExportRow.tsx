@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { SettingsRow } from '../../components/SettingsRow';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
@@ -8,6 +8,7 @@ import { useUnmountSignal } from '../../hooks/useUnmountSignal';
 import { selectAccount } from '../../store/account/selectors';
 import { exportData, type ExportOutcome } from '../../store/account/thunks';
 import { TaskRow } from './TaskRow';
+import { useTaskError } from './useTaskError';
 
 const ROW_PROPS = { icon: 'download', title: 'Export my data' } as const;
 
@@ -24,7 +25,7 @@ export function ExportRow(): ReactElement {
   const getUnmountSignal = useUnmountSignal();
   const account = useAppSelector(selectAccount);
   const { isPending, startTask } = usePendingTask();
-  const [error, setError] = useState<string | null>(null);
+  const [error, setError] = useTaskError();
 
   async function requestExport(): Promise<void> {
     setError(null);
@@ -37,7 +38,7 @@ export function ExportRow(): ReactElement {
       <SettingsRow
         {...ROW_PROPS}
         description="Needs an account"
-        onPress={() => navigation.navigate('SignIn')}
+        onPress={() => navigation.navigate('SignIn', { reason: 'export' })}
       />
     );
   }

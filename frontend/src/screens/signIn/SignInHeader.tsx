@@ -5,7 +5,7 @@ import { useAppSelector } from '../../hooks/storeHooks';
 import { selectIsSessionExpired } from '../../store/account/selectors';
 import { selectUser } from '../../store/data/selectors';
 
-export function SignInHeader(): ReactElement {
+export function SignInHeader({ isForExport }: { isForExport: boolean }): ReactElement {
   const isSessionExpired = useAppSelector(selectIsSessionExpired);
   const hasUser = useAppSelector(selectUser) !== null;
 
@@ -15,6 +15,14 @@ export function SignInHeader(): ReactElement {
         label="Session expired"
         title="Sign in again"
         description="Your data is safe on this phone. Use the same account to keep it in sync."
+      />
+    );
+  }
+  if (isForExport) {
+    return (
+      <ScreenHeader
+        title="Sign in to export"
+        description="Your export is made from your account's backup. Sign in, then tap Export my data again."
       />
     );
   }

@@ -23,7 +23,7 @@ import { SignInHeader } from './SignInHeader';
 import { SignInNotice } from './SignInNotice';
 import { useSignIn } from './useSignIn';
 
-export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
+export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): ReactElement {
   const isOnline = useAppSelector(selectIsOnline);
   const isSessionExpired = useAppSelector(selectIsSessionExpired);
   const ownerAccount = useAppSelector(selectOwnerAccount);
@@ -57,7 +57,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   return (
     <Screen topBar={<TopBar onBack={navigation.goBack} action={skipButton} />} footer={footer}>
       <DevicesIllustration timeS={forecast?.week12S} />
-      <SignInHeader />
+      <SignInHeader isForExport={route.params?.reason === 'export'} />
       <SignInNotice state={state} />
       {isSessionExpired && ownerAccount && (
         <SettingsGroup>
