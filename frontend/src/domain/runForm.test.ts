@@ -144,3 +144,21 @@ describe('date', () => {
     expect([toLocalDate(startedAt), startedAt <= now]).toEqual([TODAY, true]);
   });
 });
+
+describe('a time typed one field to the left', () => {
+  test.each([
+    ['32', '', '32:00'],
+    ['48', '20', '48:20'],
+  ])('%s h %s min suggests %s', (hours, minutes, expected) => {
+    expect(validate(typeDuration(hours, minutes, '')).errors.duration).toContain(
+      `Did you mean ${expected}?`,
+    );
+  });
+
+  test.each([
+    ['5', ''],
+    ['', '3000'],
+  ])('"%s" h "%s" min suggests nothing', (hours, minutes) => {
+    expect(validate(typeDuration(hours, minutes, '')).errors.duration).toMatch(/\/km\.$/);
+  });
+});

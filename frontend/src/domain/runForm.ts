@@ -112,6 +112,24 @@ function describePaceLimits(performance: Performance, units: Units): string {
   );
 }
 
+/** Returns a hint if reading hours as minutes, and minutes as seconds, gives a valid pace. */
+export function suggestShiftedTime(text: DurationText, distanceM: number): string | null {
+  const hoursS = parseField(durationTextSchema, {
+    ...EMPTY_DURATION_TEXT,
+    hours: text.hours,
+  }).value;
+  const shiftedText = { hours: '', minutes: text.hours, seconds: text.minutes };
+  const durationS = parseField(durationTextSchema, shiftedText).value;
+  if (!hoursS || !durationS || !isPaceInLimits({ distanceM, durationS })) return null;
+  return `Did you mean ${formatDuration(durationS)}? The first box is for hours.`;
+}
+
+function describePaceError(performance: Performance, text: DurationText, units: Units): string {
+  const limitsText = describePaceLimits(performance, units);
+  const hint = suggestShiftedTime(text, performance.distanceM);
+  return hint ? `${limitsText} ${hint}` : limitsText;
+}
+
 export function parseDistance({ text, exactM }: DistanceInput, units: Units): FieldResult<number> {
   if (exactM !== null) return { value: exactM };
   const schema = createDecimalTextSchema('Enter the distance.')
@@ -140,7 +158,7 @@ export function validateRunForm(values: RunFormValues, context: RunFormContext):
       : { distanceM: distance.value, durationS: duration.value };
   const paceError =
     performance && !isPaceInLimits(performance)
-      ? describePaceLimits(performance, context.units)
+      ? describePaceError(performance, values.duration, context.units)
       : undefined;
   const isValid = performance && !paceError && !date.error;
   return {
