@@ -13,7 +13,7 @@ const SUSPICIOUS_IMPROVEMENT = 0.1;
 
 /**
  * - `suspiciousImport`: `run`, the baseline, improved the forecast by more than 10%.
- * - `expiredBaseline`: `run` passed 90 days, and a slower run replaced it.
+ * - `expiredBaseline`: `run` is over 90 days old, and a slower run replaced it.
  * - `fasterRun`: `run` is newer and faster than the runner's choice.
  * - `unknownKind`: `run`, the baseline, is an import with no type.
  */

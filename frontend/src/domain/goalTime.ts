@@ -4,6 +4,7 @@ import { MAX_GAIN_WEEKLY_KM } from './forecast';
 import { formatPace } from './format';
 import { type DurationText, durationTextSchema, type FieldResult, parseField } from './numberInput';
 import type { DistanceKey, Units } from './records';
+import { suggestShiftedTime } from './runForm';
 import { isPaceInLimits } from './runLimits';
 import { convertKmToUnits, convertUnitsToKm } from './units';
 import { computeWhatIf } from './whatIf';
@@ -11,6 +12,8 @@ import { computeWhatIf } from './whatIf';
 export type GoalAssessment =
   | { kind: 'reachedToday' }
   | { kind: 'onCourse' }
+  /** The 12-week forecast reaches the goal, but the plan's adjusted last target does not. */
+  | { kind: 'afterPlan' }
   | { kind: 'needsDistance'; weeklyKm: number; week12S: number; isSteepIncrease: boolean }
   /** `week12S` is the best time that the forecast allows, and `weeklyKm` what it takes. */
   | { kind: 'outOfReach'; weeklyKm: number; week12S: number; isSteepIncrease: boolean };
@@ -25,9 +28,9 @@ export function parseGoalTime(
   if (duration.value === undefined) return duration;
   const race = { distanceM, durationS: duration.value };
   if (isPaceInLimits(race)) return duration;
-  return {
-    error: `That's a pace of ${formatPace(race, units)}. Enter your finish time for the whole ${noun}.`,
-  };
+  const advice =
+    suggestShiftedTime(text, distanceM) ?? `Enter your finish time for the whole ${noun}.`;
+  return { error: `That's a pace of ${formatPace(race, units)}. ${advice}` };
 }
 
 /** Whole `units` a week, from the current distance to the first one that reaches the gain cap. */
@@ -43,10 +46,12 @@ export function assessGoalTime(
   forecast: CurrentForecast,
   goalS: number,
   units: Units,
+  adjustedWeek12S: number | null = null,
 ): GoalAssessment {
   const reachesGoal = (timeS: number): boolean => Math.round(timeS) <= goalS;
   if (reachesGoal(forecast.todayS)) return { kind: 'reachedToday' };
-  if (reachesGoal(forecast.week12S)) return { kind: 'onCourse' };
+  if (reachesGoal(adjustedWeek12S ?? forecast.week12S)) return { kind: 'onCourse' };
+  if (reachesGoal(forecast.week12S)) return { kind: 'afterPlan' };
 
   const options = listLongerWeeklyKm(forecast.weeklyKm, units).map((weeklyKm) => {
     const { week12S, isSteepIncrease } = computeWhatIf(forecast, weeklyKm - forecast.weeklyKm);

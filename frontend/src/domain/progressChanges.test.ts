@@ -30,12 +30,12 @@ it.each([
   expect(getReasons(listChanges([createRecord('2027-03-22', trigger, run)]))).toEqual([reason]);
 });
 
-it('says when the previous baseline passed 90 days', () => {
+it('says when the previous baseline is over 90 days old', () => {
   const runs = deduplicateRuns([createRun({ localDate: '2026-12-21' })], []);
 
   const [change] = listChanges([createRecord('2027-03-22', 'appOpened', SLOWER_RUN)], { runs });
 
-  expect(change.reason).toMatch(/^Your best run passed 90 days/);
+  expect(change.reason).toMatch(/^Your best run is over 90 days old/);
 });
 
 it('says when the previous baseline was excluded', () => {

@@ -1,4 +1,4 @@
-import { getRecentStartDate } from './baseline';
+import { getRecentStartDate, RECENT_RUN_DAYS } from './baseline';
 import { addLocalDays, getWeekStart, toLocalDate } from './dates';
 import type { DistinctRun } from './deduplication';
 import { RACE_DISTANCES } from './distances';
@@ -82,7 +82,9 @@ function describeBaselineCause(
   if (previousRun?.isExcluded) return 'Run excluded. Now based on';
   const recentStartDate = getRecentStartDate(toLocalDate(to.computedAt));
   const isExpired = previousRun && previousRun.localDate < recentStartDate;
-  return isExpired ? 'Your best run passed 90 days. Now based on' : 'Now based on';
+  return isExpired
+    ? `Your best run is over ${RECENT_RUN_DAYS} days old. Now based on`
+    : 'Now based on';
 }
 
 type ChangeDetails = Pick<ForecastChange, 'kind' | 'reason' | 'effect'>;

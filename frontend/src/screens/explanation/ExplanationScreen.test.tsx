@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createOnboardedRunner } from '../../../test/factories';
+import { createOnboardedRunner, createRunEntry } from '../../../test/factories';
 import { createProRunner, pressButton, renderHome } from '../../../test/screenHelpers';
 
 beforeEach(() => jest.useFakeTimers());
@@ -26,6 +26,16 @@ it('calls the gain an assumption, and cites the studies', async () => {
 
   expect(screen.getByText(/is an assumption.*typically find 3 to 6%/)).toBeOnTheScreen();
   expect(screen.getByText('Nuuttila 2022, Muñoz 2014, Festa 2020.')).toBeOnTheScreen();
+});
+
+it.each([
+  ['recent', { distanceM: 21097.5, durationS: 6720, localDate: '2026-10-03' }],
+  ['longer', { distanceM: 2000, durationS: 540 }],
+  ['recent, longer', { distanceM: 2000, durationS: 540, localDate: '2026-10-03' }],
+])('asks for a %s run where the baseline is not one', async (qualities, values) => {
+  await openExplanation({ goalDistance: 'half', run: createRunEntry(values) });
+
+  expect(screen.getByText(new RegExp(`A ${qualities} one would be surer`))).toBeOnTheScreen();
 });
 
 it('says why there is no range', async () => {

@@ -28,8 +28,9 @@ interface ForecastStepsProps {
 
 function describeChoice({ chosenBy, isOld, isShort }: BaselineSelection): string {
   if (chosenBy === 'user') return 'You chose this run.';
-  if (isOld || isShort) return 'It is your best run so far. A recent, longer one would be surer.';
-  return 'It is your best recent run.';
+  if (!isOld && !isShort) return 'It is your best recent run.';
+  const qualities = [isOld && 'recent', isShort && 'longer'].filter(Boolean).join(', ');
+  return `It is your best run so far. A ${qualities} one would be surer.`;
 }
 
 function describeFormula({ baseline, distance, distanceM }: CurrentForecast): string {

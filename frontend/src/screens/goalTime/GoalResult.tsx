@@ -7,6 +7,8 @@ import type { CurrentForecast } from '../../domain/currentForecast';
 import { formatDuration, formatWeeklyDistance } from '../../domain/format';
 import { assessGoalTime, type GoalAssessment } from '../../domain/goalTime';
 import type { Units } from '../../domain/records';
+import { useAppSelector } from '../../hooks/storeHooks';
+import { selectPlanWeeks } from '../../store/forecast/selectors';
 import { SteepIncreaseNotice } from '../whatIf/SteepIncreaseNotice';
 
 interface GoalResultProps {
@@ -27,6 +29,8 @@ function describeAssessment(
       return `You could run that today. Aim higher: your 12-week forecast is ${currentWeek12Text}.`;
     case 'onCourse':
       return `You're on course. Your ${formatWeekly(forecast.weeklyKm)} a week forecasts ${currentWeek12Text}.`;
+    case 'afterPlan':
+      return `Within reach, but after this plan ends. Your ${formatWeekly(forecast.weeklyKm)} a week forecasts ${currentWeek12Text}.`;
     case 'needsDistance':
       return `That is ${formatWeekly(assessment.weeklyKm - forecast.weeklyKm)} a week more than now, and forecasts ${formatDuration(assessment.week12S)}.`;
     case 'outOfReach':
@@ -35,14 +39,15 @@ function describeAssessment(
 }
 
 export function GoalResult({ forecast, goalS, units }: GoalResultProps): ReactElement {
-  const assessment = assessGoalTime(forecast, goalS, units);
+  const adjustedWeek12S = useAppSelector(selectPlanWeeks).at(-1)?.adjustedTargetS ?? null;
+  const assessment = assessGoalTime(forecast, goalS, units, adjustedWeek12S);
   return (
     <>
       <StatRow>
         <Stat label="Goal time">
           <TimeText seconds={goalS} />
         </Stat>
-        {assessment.kind === 'onCourse' && (
+        {(assessment.kind === 'onCourse' || assessment.kind === 'afterPlan') && (
           <Stat label="Your forecast">
             <TimeText seconds={forecast.week12S} color="gain" />
           </Stat>
@@ -63,6 +68,11 @@ export function GoalResult({ forecast, goalS, units }: GoalResultProps): ReactEl
       <AppText variant="bodySmall" aria-live="polite">
         {describeAssessment(assessment, forecast, units)}
       </AppText>
+      {adjustedWeek12S !== null && (
+        <AppText variant="secondary">
+          {`That forecast takes a full 12 weeks. This plan ends sooner, at an adjusted target of ${formatDuration(adjustedWeek12S)}.`}
+        </AppText>
+      )}
       {'isSteepIncrease' in assessment && assessment.isSteepIncrease && <SteepIncreaseNotice />}
     </>
   );

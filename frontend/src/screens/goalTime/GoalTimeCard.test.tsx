@@ -1,13 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createOnboardedRunner } from '../../../test/factories';
+import { addRunInWeek } from '../../../test/planHelpers';
 import { createProRunner, openTab, pressButton, renderHome } from '../../../test/screenHelpers';
 import { setGoalDistance } from '../../store/settings/thunks';
 
 beforeEach(() => jest.useFakeTimers());
 
-async function submitGoalMinutes(minutes, units = 'km') {
-  const app = await renderHome((await createProRunner({ units })).adapters);
+async function submitGoalMinutes(minutes, runner?) {
+  const app = await renderHome((runner ?? (await createProRunner())).adapters);
   await openTab('What-if');
   pressButton('Enter a goal time');
   fireEvent.changeText(screen.getByLabelText('Minutes'), minutes);
@@ -19,7 +20,7 @@ it.each([
   ['km', '40 km', 'That is 10 km a week more than now, and forecasts 47:00.'],
   ['mi', '25 mi', 'That is 6.4 mi a week more than now, and forecasts 46:59.'],
 ])('shows the weekly distance that a goal needs in %s', async (units, weeklyText, detailText) => {
-  await submitGoalMinutes('47', units);
+  await submitGoalMinutes('47', await createProRunner({ units }));
 
   expect(screen.getByText(weeklyText)).toBeOnTheScreen();
   expect(screen.getByText(detailText)).toBeOnTheScreen();
@@ -34,6 +35,26 @@ it.each([
   await submitGoalMinutes(minutes);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it.each([
+  ['47', /^You're on course/],
+  ['46', /^Within reach, but after this plan ends/],
+])('assesses %s minutes against an adjusted target of 46:56', async (minutes, expectedText) => {
+  const runner = await createProRunner();
+  await addRunInWeek(runner, 3, { durationS: 2900 });
+  await submitGoalMinutes(minutes, runner);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  expect(screen.getByText(/at an adjusted target of 46:56/)).toBeOnTheScreen();
+});
+
+it('suggests minutes for a goal typed as hours', async () => {
+  await submitGoalMinutes('');
+  fireEvent.changeText(screen.getByLabelText('Hours'), '47');
+  pressButton('See what it takes');
+
+  expect(screen.getByText(/Did you mean 47:00\?/)).toBeOnTheScreen();
 });
 
 it('keeps the sheet open with an error for an impossible time', async () => {

@@ -40,7 +40,7 @@ export function BaselineQuestion(): ReactElement | null {
         <Notice
           icon="time"
           title="Why your time changed"
-          text={`${runText} is now over ${RECENT_RUN_DAYS} days old, so your forecast uses a newer, slower run.`}
+          text={`${runText} is over ${RECENT_RUN_DAYS} days old, so your forecast uses a newer, slower run.`}
           actions={[{ label: 'Keep using this run', onPress: handleUseRun }]}
           onDismiss={handleDismiss}
         />

@@ -55,7 +55,7 @@ describe('a baseline race that turns 91 days old', () => {
 
   it('is named as the reason for the slower time', () => {
     expect(screen.getByTestId('today-time')).toHaveTextContent('1:00:00');
-    expect(screen.getByText(/50:00 on 3 Dec 2026 is now over 90 days old/)).toBeVisible();
+    expect(screen.getByText(/50:00 on 3 Dec 2026 is over 90 days old/)).toBeVisible();
   });
 
   it('can be kept', async () => {
@@ -63,6 +63,16 @@ describe('a baseline race that turns 91 days old', () => {
 
     await waitForTodayTime('50:00');
   });
+});
+
+it('offers a race that was old from the start when a jog replaces it', async () => {
+  const run = createRunEntry({ localDate: '2026-10-03' });
+  const { adapters, store } = await createOnboardedRunner({ run });
+  adapters.clock.advanceDays(1);
+  await store.dispatch(addRun(createRunEntry({ durationS: 3600, kind: 'easy' })));
+  await renderHome(adapters);
+
+  expect(screen.getByText(/50:00 on 3 Oct 2026 is over 90 days old, so your/)).toBeVisible();
 });
 
 describe('an imported baseline', () => {

@@ -43,13 +43,15 @@ export function PlanRow({
   const isCurrent = timing === 'current';
   const mainColor = timing === 'past' ? 'textSecondary' : 'text';
   const detailColor = isCurrent ? 'text' : 'textSecondary';
+  const isAdjusted = adjustedTargetS !== null;
+  const paceColor = isAdjusted && timing === 'future' ? 'link' : detailColor;
   const isFinalTarget = week === PLAN_WEEK_COUNT && timing === 'future';
   const spokenParts = [
     `Week ${week}`,
     isCurrent && 'this week',
     formatShortDate(monday),
     `target ${formatSpokenDuration(targetS)}`,
-    adjustedTargetS !== null && `adjusted ${formatSpokenDuration(adjustedTargetS)}`,
+    isAdjusted && `adjusted ${formatSpokenDuration(adjustedTargetS)}`,
     `${formatSpokenDuration(computePace(performance, units))} per ${SPOKEN_UNITS[units]}`,
   ];
 
@@ -74,26 +76,22 @@ export function PlanRow({
           {isCurrent && <AppText variant="badge">Now</AppText>}
         </View>
       </View>
-      <View style={columnStyles.timeGroup}>
+      <View style={[columnStyles.timeGroup, isAdjusted && styles.adjustedTimeGroup]}>
         <View style={styles.targets}>
           <TimeText
             variant="numberSmall"
             seconds={targetS}
             color={isFinalTarget ? 'gain' : mainColor}
           />
-          {adjustedTargetS !== null && (
-            <AppText
-              variant="caption"
-              color={timing === 'future' ? 'link' : detailColor}
-              maxFontSizeMultiplier={1.3}
-            >
+          {isAdjusted && (
+            <AppText variant="caption" color={paceColor} maxFontSizeMultiplier={1.3}>
               {`Adjusted ${formatDuration(adjustedTargetS)}`}
             </AppText>
           )}
         </View>
         <AppText
-          variant="secondary"
-          color={detailColor}
+          variant={isAdjusted ? 'caption' : 'secondary'}
+          color={paceColor}
           maxFontSizeMultiplier={1.5}
           style={columnStyles.pace}
         >
@@ -108,5 +106,7 @@ const styles = StyleSheet.create({
   row: { paddingVertical: spacing.xs, borderRadius: radii.badge },
   currentRow: { backgroundColor: colors.primary },
   weekNumber: { fontSize: typography.heading.fontSize },
+  // Puts the pace on the line of the adjusted target, from which it is computed.
+  adjustedTimeGroup: { alignItems: 'flex-end' },
   targets: { alignItems: 'flex-end' },
 });

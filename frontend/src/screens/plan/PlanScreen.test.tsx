@@ -5,6 +5,7 @@ import { createOnboardedRunner, createRunEntry } from '../../../test/factories';
 import { createProRunner, openTab, pressButton, renderHome } from '../../../test/screenHelpers';
 import { selectRuns } from '../../store/data/selectors';
 import { addRun, deleteManualRun } from '../../store/runs/thunks';
+import { colors } from '../../theme';
 
 jest.useFakeTimers();
 
@@ -82,7 +83,15 @@ it('adjusts the targets from the week of a mid-plan race', async () => {
   expect(getRow(2)).not.toHaveTextContent(/Adjusted/);
   expect(getRow(3)).toHaveTextContent(/47:17Adjusted 48:20/);
   expect(getRow(12)).toHaveTextContent(/45:55Adjusted 46:564:42 \/km/);
-  expect(screen.getByText(/Your run in week 3 already includes some of the gain/)).toBeVisible();
+  expect(screen.getByText(/based on a run in week 3. Adjusted targets count only/)).toBeVisible();
+});
+
+it('colours a pace like the adjusted target that it belongs to', async () => {
+  await renderPlan(await createRunnerWithRace('2027-03-24', 2900));
+
+  const row = within(getRow(12));
+  expect(row.getByText('Adjusted 46:56')).toHaveStyle({ color: colors.link });
+  expect(row.getByText('4:42 /km')).toHaveStyle({ color: colors.link });
 });
 
 describe('after week 12', () => {
@@ -108,6 +117,14 @@ describe('after week 12', () => {
     await renderPlan(adapters);
 
     expect(screen.getByText('Add a race or a hard run to see how far you came.')).toBeVisible();
+  });
+
+  it('credits a mid-plan race that met the forecast', async () => {
+    const adapters = await createRunnerWithRace('2027-04-14', 2845);
+    adapters.clock.setTime('2027-06-01T09:00:00Z');
+    await renderPlan(adapters);
+
+    expect(screen.getByText('You beat your forecast by 5 s.')).toBeVisible();
   });
 
   it('does not judge the result by an easy run', async () => {

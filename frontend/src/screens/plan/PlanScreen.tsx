@@ -50,7 +50,7 @@ export function PlanScreen(): ReactElement {
       <PlanResultCard />
       {firstAdjustedWeek && (
         <Notice
-          text={`Your run in week ${firstAdjustedWeek.week} already includes some of the gain. The adjusted targets and their paces don't count it twice.`}
+          text={`Your forecast is based on a run in week ${firstAdjustedWeek.week}. Adjusted targets count only the weeks after it, and the paces follow them.`}
         />
       )}
       <PlanTable

@@ -66,7 +66,7 @@ export function WeekDetailScreen({ navigation, route }: ScreenProps<'WeekDetail'
         <AppText variant="control">{`Race pace ${formatPace(race, units)}`}</AppText>
         {isAdjusted && (
           <AppText variant="secondary">
-            {`Adjusted from ${formatDuration(planWeek.targetS)}, so the gain that you have already made isn't counted twice.`}
+            {`Adjusted from ${formatDuration(planWeek.targetS)}, to count only the weeks after your run on ${formatShortDate(baseline.run.localDate)}.`}
           </AppText>
         )}
       </Card>
