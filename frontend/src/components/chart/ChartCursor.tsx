@@ -11,6 +11,8 @@ interface ChartCursorProps {
   geometry: ChartGeometry;
   /** Indexed by week, from week 0. */
   timesS: readonly number[];
+  /** Indexed like `timesS`; null for a week with no adjusted target. */
+  adjustedTimesS?: readonly (number | null)[];
   /** The week that is marked until the chart is touched. */
   initialWeek?: number;
 }
@@ -20,12 +22,18 @@ const TOUCH_SLOP = 8;
 const DOT_SIZE = 10;
 const TOOLTIP_SLOT_WIDTH = 136;
 const TOOLTIP_OFFSET_Y = 34;
+const TWO_LINE_TOOLTIP_OFFSET_Y = 50;
 
 /**
  * Selects a week on a tap or a horizontal drag, and leaves vertical moves to the scroll view.
  * Holds the touched week in its own state, so that a drag re-renders nothing else.
  */
-export function ChartCursor({ geometry, timesS, initialWeek }: ChartCursorProps): ReactElement {
+export function ChartCursor({
+  geometry,
+  timesS,
+  adjustedTimesS,
+  initialWeek,
+}: ChartCursorProps): ReactElement {
   const [touchedWeek, setTouchedWeek] = useState<number>();
   const touchStartRef = useRef({ pageX: 0, pageY: 0, touchedWeek });
   const week = touchedWeek ?? initialWeek;
@@ -79,7 +87,12 @@ export function ChartCursor({ geometry, timesS, initialWeek }: ChartCursorProps)
         onResponderRelease={selectWeekOnTap}
       >
         {week !== undefined && timeS !== undefined && (
-          <WeekMarker geometry={geometry} week={week} timeS={timeS} />
+          <WeekMarker
+            geometry={geometry}
+            week={week}
+            timeS={timeS}
+            adjustedTimeS={adjustedTimesS?.[week] ?? null}
+          />
         )}
       </View>
     </View>
@@ -90,9 +103,10 @@ interface WeekMarkerProps {
   geometry: ChartGeometry;
   week: number;
   timeS: number;
+  adjustedTimeS: number | null;
 }
 
-function WeekMarker({ geometry, week, timeS }: WeekMarkerProps): ReactElement {
+function WeekMarker({ geometry, week, timeS, adjustedTimeS }: WeekMarkerProps): ReactElement {
   const x = geometry.getX(week);
   const y = geometry.getY(timeS);
   const maxTooltipLeft = geometry.right + spacing.md - TOOLTIP_SLOT_WIDTH;
@@ -100,7 +114,7 @@ function WeekMarker({ geometry, week, timeS }: WeekMarkerProps): ReactElement {
   const dotStyle = { left: x - DOT_SIZE / 2, top: y - DOT_SIZE / 2 };
   const tooltipStyle = {
     left: Math.min(x + spacing.xs, maxTooltipLeft),
-    top: Math.max(0, y - TOOLTIP_OFFSET_Y),
+    top: Math.max(0, y - (adjustedTimeS === null ? TOOLTIP_OFFSET_Y : TWO_LINE_TOOLTIP_OFFSET_Y)),
   };
   return (
     <>
@@ -111,6 +125,11 @@ function WeekMarker({ geometry, week, timeS }: WeekMarkerProps): ReactElement {
           <AppText variant="badge" allowFontScaling={false}>
             {`${week === 0 ? 'Today' : `Week ${week}`} · ${formatDuration(timeS)}`}
           </AppText>
+          {adjustedTimeS !== null && (
+            <AppText variant="caption" color="text" allowFontScaling={false}>
+              {`Adjusted ${formatDuration(adjustedTimeS)}`}
+            </AppText>
+          )}
         </View>
       </View>
     </>

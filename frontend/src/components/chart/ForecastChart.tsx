@@ -13,6 +13,8 @@ interface ForecastChartProps {
   forecast: ForecastResult;
   /** Drawn dashed. */
   comparison?: ForecastResult;
+  /** Of weeks 1 to 12, for the tooltip; null for a week with none. */
+  adjustedTargetsS?: (number | null)[];
   /** The week that is marked until the chart is touched. */
   initialWeek?: number;
   height?: number;
@@ -34,6 +36,7 @@ function summarizeChart(forecast: ForecastResult, comparison?: ForecastResult): 
 export function ForecastChart({
   forecast,
   comparison,
+  adjustedTargetsS = [],
   initialWeek,
   height,
 }: ForecastChartProps): ReactElement {
@@ -52,7 +55,12 @@ export function ForecastChart({
         </>
       )}
       renderOverlay={(geometry) => (
-        <ChartCursor geometry={geometry} timesS={timesS} initialWeek={initialWeek} />
+        <ChartCursor
+          geometry={geometry}
+          timesS={timesS}
+          adjustedTimesS={[null, ...adjustedTargetsS]}
+          initialWeek={initialWeek}
+        />
       )}
     />
   );

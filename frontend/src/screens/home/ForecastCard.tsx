@@ -32,7 +32,9 @@ export function ForecastCard({ forecast }: { forecast: CurrentForecast }): React
         </Stat>
         <Stat label="Faster by">
           <TimeText seconds={improvementS} color="gain" />
-          <AppText variant="caption" aria-hidden>{`${improvementS} s`}</AppText>
+          {improvementS >= 60 && (
+            <AppText variant="caption" aria-hidden>{`${improvementS} s`}</AppText>
+          )}
         </Stat>
         <Stat label="Gain">
           <AppText variant="number" color="gain">

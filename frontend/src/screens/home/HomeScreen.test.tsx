@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createOnboardedRunner, createRunEntry } from '../../../test/factories';
+import { pressAndFlush } from '../../../test/flowHelpers';
+import { addRunInWeek } from '../../../test/planHelpers';
 import {
   createProRunner,
   pressButton,
@@ -27,6 +29,13 @@ describe('a free runner', () => {
     expect(screen.getByText('5.0%')).toBeVisible();
     expect(screen.getByText('10.0 km in 50:00 on 3 Mar')).toBeVisible();
     expect(screen.getByText('Updated 08:12')).toBeVisible();
+  });
+
+  it('sees an improvement under a minute once', async () => {
+    await renderHome((await createOnboardedRunner({ goalDistance: '5k', weeklyKm: 20 })).adapters);
+
+    expect(screen.getByText('0:58')).toBeVisible();
+    expect(screen.queryByText('58 s', { includeHiddenElements: true })).toBeNull();
   });
 
   it('hears the forecast in words', async () => {
@@ -71,6 +80,26 @@ describe('a Pro runner', () => {
 
     expect(screen.getByTestId('today-time')).toHaveTextContent('1:50:19');
     expect(selectUser(store.getState())?.goalDistance).toBe('10k');
+  });
+
+  it('makes the viewed distance the goal in one tap', async () => {
+    const { store } = await renderHome((await createProRunner()).adapters);
+    fireEvent.press(screen.getByRole('radio', { name: 'Half' }));
+    expect(screen.getByText('Your goal: 10K')).toBeVisible();
+
+    await pressAndFlush('Make this my goal');
+
+    expect(selectUser(store.getState())?.goalDistance).toBe('half');
+    expect(screen.queryByText('Make this my goal')).toBeNull();
+  });
+
+  it('sees the adjusted target on the chart after a mid-plan race', async () => {
+    const runner = await createProRunner();
+    await addRunInWeek(runner, 3, { durationS: 2900 });
+    await renderHome(runner.adapters);
+
+    expect(screen.getByText('Week 3 · 47:17')).toBeVisible();
+    expect(screen.getByText('Adjusted 48:20')).toBeVisible();
   });
 
   it('returns to the goal distance when the subscription lapses', async () => {

@@ -30,3 +30,12 @@ export const selectSubscription = createSelector(
 
 export const selectIsPro = (state: RootState): boolean =>
   selectSubscription(state).status === 'active';
+
+/** Null unless Pro has lapsed and the notice is not dismissed. Each expiry time has its own id. */
+export const selectLapseNoticeId = (state: RootState): string | null => {
+  if (selectSubscription(state).status !== 'lapsed') return null;
+  const { entitlement, device } = selectSnapshot(state);
+  const expiryTimes = [entitlement?.expiresAt ?? '', device.storeEntitlement?.expiresAt ?? ''];
+  const noticeId = `proLapsed:${expiryTimes.sort().at(-1)}`;
+  return device.dismissedNoticeIds.includes(noticeId) ? null : noticeId;
+};
