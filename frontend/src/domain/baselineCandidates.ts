@@ -3,11 +3,16 @@ import type { DistinctRun } from './deduplication';
 import type { LocalDate, Run } from './records';
 import { isDistanceInLimits, isPaceInLimits, MIN_RUN_DISTANCE_M } from './runLimits';
 
-export const RUN_SOURCE_LABELS: Record<Run['source'], string> = {
+const RUN_SOURCE_LABELS: Record<Run['source'], string> = {
   manual: 'Entered by you',
   health: 'Health',
   activity: 'Activity service',
 };
+
+/** `serviceName` is the activity service's display name, or null while it is unknown. */
+export function describeRunSource(source: Run['source'], serviceName: string | null): string {
+  return source === 'activity' && serviceName ? serviceName : RUN_SOURCE_LABELS[source];
+}
 
 const GROUP_KEYS = ['recent', 'olderRaces', 'olderRuns', 'unusable'] as const;
 

@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { createOnboardedRunner, createRunEntry } from '../../../test/factories';
+import { createOnboardedRunner, createRun, createRunEntry } from '../../../test/factories';
 import { failNextWrite, pressAndFlush } from '../../../test/flowHelpers';
 import { renderHome } from '../../../test/screenHelpers';
+import { addActivityService } from '../../../test/server/activityService';
+import { createSignedInDevice } from '../../../test/server/device';
 import type { RunEntry } from '../../domain/runForm';
 import { SAVE_FAILURE_MESSAGE } from '../../store/data/transactions';
 import { selectForecast } from '../../store/forecast/selectors';
@@ -106,4 +108,16 @@ it('renders only part of a long list at first', async () => {
   );
 
   expect(screen.getAllByLabelText(/^Edit /).length).toBeLessThan(runCount);
+});
+
+it('names the activity service that a run came from', async () => {
+  const { adapters, server } = await createSignedInDevice();
+  addActivityService(server, 'Test Tracker').importRun(
+    createRun({ id: 'activity:1', source: 'activity', externalId: '1', ...SLOWER_RUN }),
+  );
+  await renderHome(adapters);
+
+  await pressAndFlush(/^Change/);
+
+  expect(await screen.findByText('Test Tracker · elapsed time')).toBeVisible();
 });

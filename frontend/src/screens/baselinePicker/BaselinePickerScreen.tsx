@@ -13,7 +13,9 @@ import { TopBar } from '../../components/TopBar';
 import { findAutomaticBaseline, RECENT_RUN_DAYS } from '../../domain/baseline';
 import { type CandidateGroupKey, groupBaselineCandidates } from '../../domain/baselineCandidates';
 import type { DistinctRun } from '../../domain/deduplication';
+import { RACE_DISTANCES } from '../../domain/distances';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { useActivityServiceName } from '../../hooks/useActivityServiceName';
 import { usePendingTask } from '../../hooks/usePendingTask';
 import { useThunkResult } from '../../hooks/useThunkResult';
 import { selectRuns, selectToday, selectUser } from '../../store/data/selectors';
@@ -40,6 +42,7 @@ export function BaselinePickerScreen({
   const today = useAppSelector(selectToday);
   const baseline = useAppSelector(selectForecast)?.baseline;
   const snapshotRuns = useAppSelector(selectRuns);
+  const serviceName = useActivityServiceName();
   const history = useThunkResult(loadRunHistory, snapshotRuns);
   const { startTask } = usePendingTask();
   const runs = history.value ?? snapshotRuns;
@@ -84,7 +87,7 @@ export function BaselinePickerScreen({
               {GROUP_TITLES[section.key]}
             </AppText>
             {section.key !== 'unusable' && (
-              <AppText variant="caption">Time it predicts today</AppText>
+              <AppText variant="caption">{`Predicted ${RACE_DISTANCES[user.goalDistance].noun} today`}</AppText>
             )}
           </View>
         )}
@@ -94,6 +97,7 @@ export function BaselinePickerScreen({
               run={run}
               user={user}
               today={today}
+              serviceName={serviceName}
               isSelected={run.id === baselineRunId}
               isBest={run.id === bestRunId}
               onSelect={() => startTask(() => selectRun(run))}

@@ -8,7 +8,7 @@ import { RunIcon } from '../../components/RunIcon';
 import { TimeText } from '../../components/TimeText';
 import { Touchable } from '../../components/Touchable';
 import { useIsTextLarge } from '../../components/useIsTextLarge';
-import { describeUnusableRun, RUN_SOURCE_LABELS } from '../../domain/baselineCandidates';
+import { describeRunSource, describeUnusableRun } from '../../domain/baselineCandidates';
 import type { DistinctRun } from '../../domain/deduplication';
 import { RACE_DISTANCES } from '../../domain/distances';
 import { predictRaceTime } from '../../domain/forecast';
@@ -20,6 +20,7 @@ interface RunRowProps {
   run: DistinctRun;
   user: User;
   today: LocalDate;
+  serviceName: string | null;
   isSelected: boolean;
   isBest: boolean;
   onSelect: () => void;
@@ -34,6 +35,7 @@ export function RunRow({
   run,
   user: { units, goalDistance },
   today,
+  serviceName,
   isSelected,
   isBest,
   onSelect,
@@ -43,6 +45,7 @@ export function RunRow({
   const isTextLarge = useIsTextLarge();
   const goal = RACE_DISTANCES[goalDistance];
   const unusableReason = describeUnusableRun(run);
+  const isImported = run.source !== 'manual';
   const title = formatPerformance(run, units);
   const dateText = formatDate(run.localDate, today);
   const paceText = formatPace(run, units).replace(' ', NO_BREAK_SPACE);
@@ -57,28 +60,31 @@ export function RunRow({
           <RunIcon run={run} tone={unusableReason ? 'neutral' : 'info'} />
         )}
         <View style={isTextLarge ? stackedStyles.textColumn : styles.details}>
-          <AppText variant="control">{title}</AppText>
+          <View style={styles.line}>
+            <AppText variant="control">{title}</AppText>
+            {!unusableReason && (
+              <TimeText variant="numberSmall" seconds={predictRaceTime(run, goal.distanceM)} />
+            )}
+          </View>
           <AppText variant="caption">
             {dateText} · {KIND_LABELS[run.kind]} · {paceText}
           </AppText>
-          {run.source !== 'manual' && (
-            <AppText variant="caption">{RUN_SOURCE_LABELS[run.source]} · elapsed time</AppText>
+          {(isImported || isBest) && (
+            <View style={styles.line}>
+              {isImported && (
+                <AppText variant="caption">
+                  {describeRunSource(run.source, serviceName)} · elapsed time
+                </AppText>
+              )}
+              {isBest && <Badge label="Best run" />}
+            </View>
           )}
           {unusableReason && (
             <AppText variant="caption" color="warning">
               {unusableReason}
             </AppText>
           )}
-          {isBest && <Badge label="Best run" />}
         </View>
-        {!unusableReason && (
-          <View style={!isTextLarge && styles.prediction}>
-            <TimeText variant="numberSmall" seconds={predictRaceTime(run, goal.distanceM)} />
-            <AppText variant="caption" maxFontSizeMultiplier={1.3}>
-              {goal.shortTitle}
-            </AppText>
-          </View>
-        )}
       </Touchable>
       <IconButton
         icon="create-outline"
@@ -109,5 +115,11 @@ const styles = StyleSheet.create({
     paddingRight: 0,
   },
   details: { flex: 1, gap: spacing.xs / 2 },
-  prediction: { alignItems: 'flex-end' },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
 });

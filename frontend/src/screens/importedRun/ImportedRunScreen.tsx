@@ -13,9 +13,10 @@ import { SettingsRow } from '../../components/SettingsRow';
 import { Stat, StatRow } from '../../components/Stat';
 import { Toggle } from '../../components/Toggle';
 import { TopBar } from '../../components/TopBar';
-import { describeUnusableRun, RUN_SOURCE_LABELS } from '../../domain/baselineCandidates';
+import { describeRunSource, describeUnusableRun } from '../../domain/baselineCandidates';
 import { formatDate, formatDistance, formatPace } from '../../domain/format';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { useActivityServiceName } from '../../hooks/useActivityServiceName';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { usePendingTask } from '../../hooks/usePendingTask';
 import { selectToday, selectUnits } from '../../store/data/selectors';
@@ -30,6 +31,7 @@ export function ImportedRunScreen({ navigation, route }: ScreenProps<'ImportedRu
   const dispatch = useAppDispatch();
   const units = useAppSelector(selectUnits);
   const today = useAppSelector(selectToday);
+  const serviceName = useActivityServiceName();
   const [kind, setKind] = useState(run.kind);
   const [isExcluded, setIsExcluded] = useState(run.isExcluded);
   const guard = useDiscardGuard(kind !== run.kind || isExcluded !== run.isExcluded);
@@ -53,7 +55,7 @@ export function ImportedRunScreen({ navigation, route }: ScreenProps<'ImportedRu
         />
       }
     >
-      <Card label={`Elapsed time · ${RUN_SOURCE_LABELS[run.source]}`}>
+      <Card label={`Elapsed time · ${describeRunSource(run.source, serviceName)}`}>
         <HeroTime seconds={run.durationS} maxFontSize={ELAPSED_TIME_FONT_SIZE} />
         <Divider />
         <StatRow>
