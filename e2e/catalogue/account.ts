@@ -1,6 +1,12 @@
 import { closeSheet, openTab, pressButtons } from '../support/controls';
 import { runDevAction } from '../support/device';
-import { failApi, rejectPushedChanges, suspendAdapterMethod, suspendApi } from '../support/faults';
+import {
+  failApi,
+  rejectPushedChanges,
+  reportLostAccount,
+  suspendAdapterMethod,
+  suspendApi,
+} from '../support/faults';
 import { addRun, signInFromSettings } from '../support/flows';
 import { loadHistory } from './profiles';
 import type { StateGroup } from './types';
@@ -30,6 +36,20 @@ export const ACCOUNT_GROUPS: StateGroup[] = [
         async enter(page) {
           await suspendAdapterMethod(page, 'identity', 'requestCredential');
           await pressButtons(page, 'Try again');
+        },
+      },
+    ],
+  },
+  {
+    name: 'exporting without an account',
+    states: [
+      {
+        name: 'sign-in-for-export',
+        text: 'Sign in to export',
+        async enter(page, profile) {
+          await loadHistory(page, profile, 'beforeWeek1', 'free');
+          await openTab(page, 'Settings');
+          await pressButtons(page, /Export my data/);
         },
       },
     ],
@@ -107,6 +127,15 @@ export const ACCOUNT_GROUPS: StateGroup[] = [
             subject: `${account.subject}-2`,
             email: null,
           });
+          await pressButtons(page, 'Continue with Google');
+        },
+      },
+      {
+        name: 'sign-in-keep-data',
+        text: 'Keep your data?',
+        async enter(page) {
+          await closeSheet(page);
+          await reportLostAccount(page);
           await pressButtons(page, 'Continue with Google');
         },
       },

@@ -84,6 +84,7 @@ export const FREE_GROUPS: StateGroup[] = [
           await openTab(page, 'What-if');
         },
       },
+      { name: 'home-lapsed', text: 'Pro has ended', enter: (page) => openTab(page, 'Home') },
       {
         name: 'settings-lapsed',
         text: 'Pro has ended',

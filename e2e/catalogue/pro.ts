@@ -1,4 +1,11 @@
-import { dragSlider, fillField, getButton, openTab, pressButtons } from '../support/controls';
+import {
+  dragSlider,
+  fillField,
+  getButton,
+  openTab,
+  pressButtons,
+  selectOption,
+} from '../support/controls';
 import { runDevAction } from '../support/device';
 import { fillDuration } from '../support/flows';
 import { loadHistory } from './profiles';
@@ -37,6 +44,11 @@ export const PRO_GROUPS: StateGroup[] = [
           await pressButtons(page, 'Dismiss');
           await getButton(page, 'Dismiss').waitFor({ state: 'hidden' });
         },
+      },
+      {
+        name: 'home-other-distance',
+        text: 'Make this my goal',
+        enter: (page) => selectOption(page, 'Half'),
       },
       { name: 'progress', text: 'Your progress', enter: (page) => pressButtons(page, /Progress/) },
       {

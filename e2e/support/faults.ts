@@ -51,6 +51,15 @@ export async function rejectPushedChanges(page: Page): Promise<void> {
   });
 }
 
+/** Makes a Google sign-in report that the server has lost the phone's previous account. */
+export async function reportLostAccount(page: Page): Promise<void> {
+  await page.route(`${API_URL}/auth/google`, async (route) => {
+    const response = await route.fetch();
+    const lostAccountId: string = route.request().postDataJSON().previousAccountId;
+    await route.fulfill({ response, json: { ...(await response.json()), lostAccountId } });
+  });
+}
+
 /** Leaves every API request unanswered. */
 export async function suspendApi(page: Page): Promise<void> {
   await page.route(`${API_URL}/**`, () => {});
