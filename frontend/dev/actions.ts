@@ -16,7 +16,7 @@ import type { NotificationPermission, ScheduledNotification } from './fakes/noti
 import { replaySampleRunner, type SampleRunner, type SampleRunnerName } from './sampleRunners';
 
 /** Without `startedAt`, the run has just ended. Runs that overlap in time count as one. */
-export type LoggedRun = Performance & { startedAt?: Timestamp };
+type LoggedRun = Performance & { startedAt?: Timestamp };
 
 export interface FakeStatus {
   currentTime: Timestamp;

@@ -8,7 +8,7 @@ const exportSchema = z.object({
   downloadUrl: z.url({ protocol: /^https?$/ }).nullable(),
 });
 
-export type DataExport = z.infer<typeof exportSchema>;
+type DataExport = z.infer<typeof exportSchema>;
 
 /** Starts an export, or returns the one that is pending. */
 export function createExport(api: Api): Promise<DataExport> {

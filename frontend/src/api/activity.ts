@@ -5,7 +5,7 @@ import type { components } from './schema';
 
 type Schemas = components['schemas'];
 
-export type ActivityGrant = Schemas['ConnectRequest'];
+type ActivityGrant = Schemas['ConnectRequest'];
 
 export function fetchActivityService(api: Api): Promise<Schemas['ActivityServiceResponse']> {
   return api.request(

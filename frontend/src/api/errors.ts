@@ -1,6 +1,6 @@
 import type { components } from './schema';
 
-export type ErrorCode = components['schemas']['ErrorResponse']['code'];
+type ErrorCode = components['schemas']['ErrorResponse']['code'];
 
 /** The server answered with an error status. `code` is null when a proxy wrote the body. */
 export class ApiError extends Error {

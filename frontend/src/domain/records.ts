@@ -79,7 +79,7 @@ export const forecastSchema = z.object({
   updatedAt: timestampSchema,
 });
 
-export const scenarioSchema = z.object({
+const scenarioSchema = z.object({
   id: z.string(),
   extraWeeklyKm: z.number(),
   week12S: z.number(),

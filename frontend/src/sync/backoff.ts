@@ -1,7 +1,7 @@
 export const INITIAL_BACKOFF_MS = 1000;
-export const MAX_BACKOFF_MS = 60_000;
+const MAX_BACKOFF_MS = 60_000;
 
-export interface BackoffTimer {
+interface BackoffTimer {
   /** Replaces any pending call. Each delay is about twice the previous one. */
   schedule(callback: () => void): void;
   /** Cancels the pending call, and returns to the initial delay. */

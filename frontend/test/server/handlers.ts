@@ -31,7 +31,7 @@ export function createServerState() {
   };
 }
 
-export type ServerState = ReturnType<typeof createServerState>;
+type ServerState = ReturnType<typeof createServerState>;
 
 export function createErrorResponse(status: number, code: Schemas['ErrorResponse']['code']) {
   return HttpResponse.json<Schemas['ErrorResponse']>({ code, message: code }, { status });

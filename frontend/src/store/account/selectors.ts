@@ -2,8 +2,6 @@ import type { Account, Session } from '../../api/auth';
 import { selectDeviceState } from '../data/selectors';
 import type { RootState } from '../types';
 
-export type { Account };
-
 export const selectOwnerUserId = (state: RootState): string | null =>
   selectDeviceState(state).ownerUserId;
 

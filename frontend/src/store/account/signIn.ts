@@ -14,7 +14,7 @@ export type { SignInResponse };
 /** What a sign-in does with data that belongs to an account other than the one signing in. */
 export type OwnerChange = 'clearsData' | 'keepsData';
 
-export type AuthenticationOutcome =
+type AuthenticationOutcome =
   | { status: 'authenticated'; response: SignInResponse; ownerChange: OwnerChange | null }
   | { status: 'cancelled' }
   | { status: RequestFailure };

@@ -4,7 +4,7 @@ import { selectConnection } from '../data/selectors';
 import type { RootState } from '../types';
 
 /** `paused`: still linked, but the server imports nothing until Pro is renewed. */
-export type ActivityStatus = 'disconnected' | 'connected' | 'error' | 'paused';
+type ActivityStatus = 'disconnected' | 'connected' | 'error' | 'paused';
 
 export const selectActivityStatus = (state: RootState): ActivityStatus => {
   const status = selectConnection(state, 'activity')?.status;

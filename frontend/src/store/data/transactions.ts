@@ -33,7 +33,7 @@ export interface EditContext {
   createId: () => string;
 }
 
-export type EditBuilder = (context: EditContext) => Edit | Promise<Edit>;
+type EditBuilder = (context: EditContext) => Edit | Promise<Edit>;
 
 /**
  * The only way that stored data changes: runs `task` in a transaction, then replaces the store's

@@ -3,7 +3,7 @@ import { selectSnapshot } from '../data/selectors';
 import type { RootState } from '../types';
 import type { SyncFailure } from './slice';
 
-export type SyncProblem = 'offline' | 'sessionExpired' | SyncFailure | 'rejected';
+type SyncProblem = 'offline' | 'sessionExpired' | SyncFailure | 'rejected';
 
 export const selectIsOnline = (state: RootState): boolean => state.sync.isOnline;
 
