@@ -70,7 +70,7 @@ export function GoalResult({ forecast, goalS, units }: GoalResultProps): ReactEl
       </AppText>
       {adjustedWeek12S !== null && (
         <AppText variant="secondary">
-          {`That forecast takes a full 12 weeks. This plan ends sooner, at an adjusted target of ${formatDuration(adjustedWeek12S)}.`}
+          {`That forecast takes a full 12 weeks. This plan ends sooner, at an adjusted target of ${formatDuration(adjustedWeek12S)} on your current distance.`}
         </AppText>
       )}
       {'isSteepIncrease' in assessment && assessment.isSteepIncrease && <SteepIncreaseNotice />}
