@@ -20,6 +20,7 @@ ErrorCode = Literal[
     "pro_required",
     "not_found",
     "cursor_invalid",
+    "record_limit_exceeded",
     "invalid_request",
     "authorization_invalid",
     "scope_missing",
@@ -68,6 +69,11 @@ class NotFoundError(ApiError):
 class CursorInvalidError(ApiError):
     status_code = 409
     code = "cursor_invalid"
+
+
+class RecordLimitExceededError(ApiError):
+    status_code = 422
+    code = "record_limit_exceeded"
 
 
 class InvalidRequestError(ApiError):

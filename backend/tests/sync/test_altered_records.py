@@ -26,6 +26,15 @@ def test_last_import_time_never_goes_backwards(device, order, stale_time):
     assert device.pull()["changes"] == [edit_change(denied, lastSyncAt=LATER)]
 
 
+def test_import_time_from_a_fast_clock_is_corrected_by_the_next_import(device):
+    device.push(create_connection(lastSyncAt="2099-01-01T00:00:00.000Z", updatedAt=LATER))
+    corrected = create_connection(lastSyncAt=NEWEST, updatedAt=NEWEST)
+
+    device.push(corrected)
+
+    assert device.pull()["changes"] == [corrected]
+
+
 def test_repeated_stale_connection_does_not_advance_the_revision(device):
     denied = create_connection(status="denied", updatedAt=LATER)
     device.push(create_connection(lastSyncAt=EARLIER), denied)

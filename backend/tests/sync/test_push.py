@@ -207,6 +207,15 @@ def test_body_over_the_limit_is_refused(device):
     assert device.request("POST", "/sync", content=" " * 3_000_000).status_code == 413
 
 
+def test_batch_of_only_new_records_is_refused_by_a_full_account(device, runtime, monkeypatch):
+    monkeypatch.setattr(runtime.settings, "max_records_per_account", 1)
+    device.push(create_run())
+
+    response = device.request("POST", "/sync", json={"changes": [create_run()]})
+
+    assert get_error(response) == (422, "record_limit_exceeded")
+
+
 def test_full_account_rejects_only_the_new_records(device, runtime, monkeypatch):
     monkeypatch.setattr(runtime.settings, "max_records_per_account", 2)
     run = create_run()

@@ -21,6 +21,15 @@ export async function readQueuedChanges(
   return rows.map(parseChangeRow);
 }
 
+export async function readQueuedConnections(connection: SqlConnection): Promise<Change[]> {
+  const rows = await connection.getAllAsync<{ type: string; body: string }>(
+    `SELECT type, body FROM write_queue CROSS JOIN records USING (type, key)
+     WHERE type = 'connection'`,
+    [],
+  );
+  return rows.map(parseChangeRow);
+}
+
 /** The indexes of those `changes` whose record has a queued write with a later `updatedAt`. */
 export async function findOutdatedIndexes(
   connection: SqlConnection,

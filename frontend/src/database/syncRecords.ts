@@ -1,26 +1,23 @@
 import type { SqlConnection } from '../adapters/sqlite/types';
-import type { Change, Connection, Timestamp } from '../domain/records';
+import type { Change, Connection } from '../domain/records';
 import { findLastImportTime } from '../domain/weeklyDistance';
 import { writeDeviceState } from './deviceState';
-import { readUndatedChanges } from './recordQueries';
 import { upsertRecords, writeLocalChanges } from './recordWrites';
-import { dequeueChanges, findOutdatedIndexes } from './syncQueue';
+import { dequeueChanges, findOutdatedIndexes, readQueuedConnections } from './syncQueue';
 
 /** Stores the server's `changes`. Only a queued write with a later `updatedAt` is kept instead. */
 export async function storeRemoteChanges(
   connection: SqlConnection,
   changes: Change[],
 ): Promise<void> {
-  const remoteHealth = findHealthConnection(changes);
-  const localHealth = remoteHealth && (await readHealthConnection(connection));
   const outdatedIndexes = await findOutdatedIndexes(connection, changes);
   const currentChanges = changes.filter((_, index) => !outdatedIndexes.has(index));
+  const remoteHealth = findHealthConnection(currentChanges);
+  const queuedHealth =
+    remoteHealth && findHealthConnection(await readQueuedConnections(connection));
   await upsertRecords(connection, currentChanges);
   await dequeueChanges(connection, currentChanges);
-  if (remoteHealth && localHealth) {
-    const winner = findHealthConnection(currentChanges) ?? localHealth;
-    await keepImportTime(connection, winner, findLastImportTime([localHealth, remoteHealth]));
-  }
+  if (remoteHealth && queuedHealth) await keepImportTime(connection, remoteHealth, queuedHealth);
 }
 
 function findHealthConnection(changes: Change[]): Connection | undefined {
@@ -29,16 +26,13 @@ function findHealthConnection(changes: Change[]): Connection | undefined {
     .find(({ kind }) => kind === 'health');
 }
 
-async function readHealthConnection(connection: SqlConnection): Promise<Connection | undefined> {
-  return findHealthConnection(await readUndatedChanges(connection));
-}
-
-/** The imported weekly distance ends at `lastSyncAt`, so it survives whichever write wins. */
+/** The imported weekly distance ends at `lastSyncAt`, so a later one outlasts its unpushed write. */
 async function keepImportTime(
   connection: SqlConnection,
   winner: Connection,
-  lastSyncAt: Timestamp | null,
+  loser: Connection,
 ): Promise<void> {
+  const lastSyncAt = findLastImportTime([winner, loser]);
   if (winner.lastSyncAt === lastSyncAt) return;
   await writeLocalChanges(connection, [{ type: 'connection', record: { ...winner, lastSyncAt } }]);
 }

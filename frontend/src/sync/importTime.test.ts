@@ -41,11 +41,17 @@ test.each([
   },
 );
 
-test('an import on a slow clock keeps the later import time', async () => {
-  const { importing } = await createDevices();
-  importing.adapters.clock.advanceDays(-1);
-
+test('an import on a corrected clock repairs the weekly distance on both phones', async () => {
+  const { importing, denied } = await createDevices();
+  importing.adapters.clock.advanceDays(84);
   await importing.store.dispatch(connectHealth());
+  await syncInOrder(importing, denied);
 
-  expect(getSnapshot(importing).connections).toMatchObject([{ lastSyncAt: DEFAULT_TEST_TIME }]);
+  importing.adapters.clock.advanceDays(-84);
+  await importing.store.dispatch(connectHealth());
+  await syncInOrder(importing, denied, importing);
+
+  for (const device of [importing, denied]) {
+    expect(selectImportedWeeklyKm(device.store.getState())).toBe(12.5);
+  }
 });

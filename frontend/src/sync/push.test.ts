@@ -9,6 +9,7 @@ import {
 } from '../../test/server/device';
 import { commitEdit } from '../store/data/transactions';
 import { addRun, deleteManualRun, editManualRun } from '../store/runs/thunks';
+import { selectSyncProblem } from '../store/sync/selectors';
 import { retrySync, syncNow } from '../store/sync/thunks';
 import { PUSH_BATCH_SIZE } from './push';
 
@@ -199,6 +200,17 @@ describe('one bad record in a batch', () => {
     await device.store.dispatch(retrySync());
     expect(getSnapshot(device).unsyncedCount).toBe(0);
   });
+});
+
+test("a batch over the account's record limit stays on the phone as rejected", async () => {
+  const device = await createSignedInDevice();
+  await device.store.dispatch(addRun(createRunEntry({ durationS: 2900 })));
+  device.server.failOnce('POST /sync', 422, 'record_limit_exceeded');
+
+  await syncInOrder(device);
+
+  expect(selectSyncProblem(device.store.getState())).toBe('rejected');
+  expect(getRunDurations(device)).toEqual([2900, 3000]);
 });
 
 test('a long queue is pushed in batches', async () => {

@@ -1,4 +1,6 @@
 import type { SqlConnection } from '../adapters/sqlite/types';
+import type { Api } from '../api/client';
+import { hasErrorCode } from '../api/errors';
 import { postChanges, type PushResult } from '../api/sync';
 import { upsertRecords } from '../database/recordWrites';
 import {
@@ -14,6 +16,16 @@ import { pullChanges } from './pull';
 
 /** Half the server's limit, so that a batch fits the request timeout on a slow connection. */
 export const PUSH_BATCH_SIZE = 500;
+
+/** A full account refuses a batch of only new records, which then stay on the phone. */
+async function postBatch(api: Api, batch: Change[]): Promise<PushResult[]> {
+  try {
+    return await postChanges(api, batch);
+  } catch (error) {
+    if (!hasErrorCode(error, 'record_limit_exceeded')) throw error;
+    return batch.map(() => ({ status: 'rejected', reason: 'record_limit_exceeded' }));
+  }
+}
 
 /** Stores the results that lost or were rejected, unless the record was edited during the push. */
 async function storeResults(
@@ -47,7 +59,7 @@ export async function pushChanges(
     readQueuedChanges(connection, PUSH_BATCH_SIZE),
   );
   if (batch.length === 0) return;
-  const results = await postChanges(context.api, batch);
+  const results = await postBatch(context.api, batch);
   // A pull skips a record that another device overwrites during it. Its repeat is then superseded.
   const isRepeat = JSON.stringify(batch) === JSON.stringify(previousBatch);
   if (isRepeat && results.every(({ status }) => status === 'applied')) {

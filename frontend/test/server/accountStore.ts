@@ -36,6 +36,13 @@ export function saveChange(account: MockAccount, change: Schemas['Change']) {
   account.records.set(getChangeKey(change), { revision: account.revision, change });
 }
 
+/** Like the backend, keeps the import time that a phone which has not pulled it would erase. */
+function keepImportTime(winner: Schemas['Change'], loser: Schemas['Change']): Schemas['Change'] {
+  if (winner.type !== 'connection' || loser.type !== 'connection') return winner;
+  if (winner.record.lastSyncAt !== null || loser.record.lastSyncAt === null) return winner;
+  return { ...winner, record: { ...winner.record, lastSyncAt: loser.record.lastSyncAt } };
+}
+
 /** The newer `updatedAt` wins, and the stored record wins a tie. */
 export function applyChange(
   account: MockAccount,
@@ -43,8 +50,9 @@ export function applyChange(
 ): Schemas['PushResult'] {
   const stored = account.records.get(getChangeKey(change))?.change;
   if (!stored || change.record.updatedAt > stored.record.updatedAt) {
-    saveChange(account, change);
-    return { status: 'applied' };
+    const winner = stored ? keepImportTime(change, stored) : change;
+    saveChange(account, winner);
+    return winner === change ? { status: 'applied' } : { status: 'superseded', change: winner };
   }
   const isRepeat = JSON.stringify(change) === JSON.stringify(stored);
   return isRepeat ? { status: 'applied' } : { status: 'superseded', change: stored };

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from twelveout.clock import get_current_time
+from twelveout.errors import RecordLimitExceededError
 from twelveout.forecast.weekly_distance import find_last_import_time
 from twelveout.sync.record_types import RecordKey, create_change, get_record_key
 from twelveout.sync.records import Connection, Entitlement, Forecast, Record, Run
@@ -60,6 +61,8 @@ def apply_changes(
                 winners[key] = winner
             results.append(APPLIED if winner == record else _create_superseded_result(winner))
 
+    if results and all(result is ACCOUNT_FULL for result in results):
+        raise RecordLimitExceededError(f"An account holds at most {max_record_count} records.")
     save_records(session, account, list(winners.values()))
     return results
 
@@ -81,9 +84,18 @@ def _resolve_conflict(pushed: Record, current: Record) -> Record:
     is_newer = pushed.updated_at > current.updated_at
     winner = pushed if is_newer and not isinstance(pushed, Forecast) else current
     if isinstance(pushed, Connection) and isinstance(current, Connection):
-        # The imported weekly distance ends at last_sync_at, and a phone's copy may be stale.
-        return winner.model_copy(update={"last_sync_at": find_last_import_time([pushed, current])})
+        return _merge_import_times(*((pushed, current) if is_newer else (current, pushed)))
     return winner
+
+
+def _merge_import_times(winner: Connection, loser: Connection) -> Connection:
+    """Keep the later last_sync_at, where the imported weekly distance ends: winner's may be stale.
+
+    A future one came from a wrong clock, so it does not outlast its record.
+    """
+    if loser.last_sync_at is None or loser.last_sync_at > get_current_time():
+        return winner
+    return winner.model_copy(update={"last_sync_at": find_last_import_time([winner, loser])})
 
 
 def _cap_computed_at(record: Record) -> Record:

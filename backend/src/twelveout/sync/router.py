@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 from twelveout.auth.dependencies import SESSION_ERRORS, CurrentAccount, CurrentClaims
 from twelveout.auth.sessions import get_auth_session
 from twelveout.dependencies import CurrentRuntime, DatabaseSession
-from twelveout.errors import CursorInvalidError, describe_errors
+from twelveout.errors import CursorInvalidError, RecordLimitExceededError, describe_errors
 from twelveout.sync.pull import pull_page
 from twelveout.sync.push import apply_changes
 from twelveout.sync.schemas import PullResponse, PushRequest, PushResponse
@@ -21,7 +21,7 @@ def pull_changes(
     return pull_page(session, get_auth_session(session, claims), since)
 
 
-@router.post("", responses=describe_errors(*SESSION_ERRORS))
+@router.post("", responses=describe_errors(*SESSION_ERRORS, RecordLimitExceededError))
 def push_changes(
     body: PushRequest, account: CurrentAccount, runtime: CurrentRuntime, session: DatabaseSession
 ) -> PushResponse:

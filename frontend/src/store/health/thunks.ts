@@ -5,7 +5,6 @@ import { getRecentStartDate } from '../../domain/baseline';
 import { parseLocalDate, toLocalDate } from '../../domain/dates';
 import { computeHealthImport, createHealthRunId } from '../../domain/healthImport';
 import type { Change, Connection, Timestamp } from '../../domain/records';
-import { findLastImportTime } from '../../domain/weeklyDistance';
 import { selectDeviceState } from '../data/selectors';
 import { commitEdit, type Edit, type EditContext } from '../data/transactions';
 import { reportError } from '../toast/thunks';
@@ -35,14 +34,8 @@ function buildConnectionChanges(
 ): Change[] {
   const stored = snapshot.connections.find((connection) => connection.kind === 'health');
   if (stored?.status === status && !importTime) return [];
-  const record: Connection = {
-    kind: 'health',
-    status,
-    lastSyncAt: importTime ?? null,
-    updatedAt: now,
-  };
-  const lastSyncAt = findLastImportTime(stored ? [stored, record] : [record]);
-  return [{ type: 'connection', record: { ...record, lastSyncAt } }];
+  const lastSyncAt = importTime ?? stored?.lastSyncAt ?? null;
+  return [{ type: 'connection', record: { kind: 'health', status, lastSyncAt, updatedAt: now } }];
 }
 
 function buildStatusEdit(context: EditContext, healthStatus: InactiveStatus): Edit {
