@@ -2,7 +2,7 @@ import { addLocalDays, parseLocalDate } from '../domain/dates';
 import { getDeliveryTime, getPendingWeekStart } from '../domain/weeklyReport';
 import { deleteOrphanedSession, loadSession } from './account/storedSession';
 import { selectIsPro, selectSubscription } from './billing/selectors';
-import { fetchStoreEntitlement } from './billing/thunks';
+import { fetchStoreEntitlement, mergeStoreEntitlement } from './billing/thunks';
 import { selectNow, selectStartupStatus, selectToday } from './data/selectors';
 import { startupStatusChanged } from './data/slice';
 import { commitEdit, updateDatabase } from './data/transactions';
@@ -35,8 +35,12 @@ export function refreshApp(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     // The store is read before the time advances, so that a renewal never shows as a lapse.
     const storeEntitlement = await dispatch(fetchStoreEntitlement());
-    const device = storeEntitlement === undefined ? undefined : { storeEntitlement };
-    await dispatch(commitEdit(() => ({ device, trigger: 'appOpened' })));
+    await dispatch(
+      commitEdit(({ snapshot }) => ({
+        device: mergeStoreEntitlement(snapshot.device, storeEntitlement),
+        trigger: 'appOpened',
+      })),
+    );
     if (selectIsPro(getState())) await dispatch(refreshHealth());
   };
 }

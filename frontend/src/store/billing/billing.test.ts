@@ -73,6 +73,13 @@ test('an open app refreshes at the moment of expiry', async () => {
   expect(store.dispatch(getNextRefreshDelay())).toBe(60_000);
 });
 
+test('a purchase that the store no longer reports leaves no transfer pending', async () => {
+  const { adapters, store } = await createSubscriber();
+  adapters.billing.deleteSubscription();
+  await store.dispatch(refreshApp());
+  expect(selectSnapshot(store.getState()).device.shouldTransferReceipt).toBe(false);
+});
+
 test('restoring with no purchase finds nothing', async () => {
   const { store } = await createOnboardedRunner();
   expect(await store.dispatch(restorePurchases())).toBe('notFound');

@@ -1,4 +1,5 @@
 import type { BillingPlan, PurchaseResult, StoreEntitlement } from '../../adapters/billing/types';
+import type { DeviceState } from '../../database/deviceState';
 import type { PlanKey } from '../../domain/records';
 import { selectOwnerUserId } from '../account/selectors';
 import { selectDeviceState } from '../data/selectors';
@@ -25,6 +26,18 @@ export function fetchStoreEntitlement(): AppThunk<Promise<StoreEntitlement | nul
       dispatch(reportError(error));
       return undefined;
     }
+  };
+}
+
+/** A pending transfer ends with its purchase, so that a later renewal moves no subscription. */
+export function mergeStoreEntitlement(
+  { shouldTransferReceipt }: DeviceState,
+  storeEntitlement: StoreEntitlement | null | undefined,
+): Partial<DeviceState> {
+  if (storeEntitlement === undefined) return {};
+  return {
+    storeEntitlement,
+    shouldTransferReceipt: shouldTransferReceipt && storeEntitlement !== null,
   };
 }
 
