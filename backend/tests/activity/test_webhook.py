@@ -116,7 +116,7 @@ def test_event_is_stored_and_answered_while_redis_hangs(
     assert [job.name for job in list_jobs(runtime)] == ["import_activity"]
 
 
-def test_worker_killed_after_writing_the_run_gives_one_run(runtime, device, linked_athlete):
+def test_worker_exit_after_writing_the_run_gives_one_run(runtime, device, linked_athlete):
     def exit_process(*_, **__):
         raise SystemExit
 

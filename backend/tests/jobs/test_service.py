@@ -10,7 +10,7 @@ from twelveout.jobs.service import JobPostponedError, JobType, enqueue_job, run_
 
 
 @pytest.fixture
-def enqueue(runtime):
+def enqueue_test_job(runtime):
     """Return a function that enqueues a job and returns (job_types, job_id)."""
 
     def enqueue_function(run, **options):
@@ -26,9 +26,9 @@ def raise_error(_runtime, _session, value):
     raise ConnectionError(value)
 
 
-def test_duplicate_task_runs_the_job_once(runtime, enqueue):
+def test_duplicate_task_runs_the_job_once(runtime, enqueue_test_job):
     values = []
-    job_types, job_id = enqueue(lambda _runtime, _session, value: values.append(value))
+    job_types, job_id = enqueue_test_job(lambda _runtime, _session, value: values.append(value))
 
     run_job(runtime, job_types, job_id)
     run_job(runtime, job_types, job_id)
@@ -36,21 +36,21 @@ def test_duplicate_task_runs_the_job_once(runtime, enqueue):
     assert values == [7]
 
 
-def test_running_job_is_skipped_by_another_worker(runtime, enqueue):
+def test_running_job_is_skipped_by_another_worker(runtime, enqueue_test_job):
     values = []
 
     def run_again(_runtime, _session, value):
         values.append(value)
         run_job(runtime, job_types, job_id)
 
-    job_types, job_id = enqueue(run_again)
+    job_types, job_id = enqueue_test_job(run_again)
     run_job(runtime, job_types, job_id)
 
     assert values == [7]
 
 
-def test_failed_job_waits_for_its_backoff(runtime, enqueue):
-    job_types, job_id = enqueue(raise_error)
+def test_failed_job_waits_for_its_backoff(runtime, enqueue_test_job):
+    job_types, job_id = enqueue_test_job(raise_error)
 
     run_job(runtime, job_types, job_id)
     run_job(runtime, job_types, job_id)
@@ -58,20 +58,20 @@ def test_failed_job_waits_for_its_backoff(runtime, enqueue):
     assert [job.attempt_count for job in list_jobs(runtime)] == [1]
 
 
-def test_writes_of_a_failed_attempt_are_rolled_back(runtime, enqueue):
+def test_writes_of_a_failed_attempt_are_rolled_back(runtime, enqueue_test_job):
     def write_then_fail(_runtime, session, value):
         session.add(AccountTombstone(id=job_id))
         session.flush()
         raise ConnectionError(value)
 
-    job_types, job_id = enqueue(write_then_fail)
+    job_types, job_id = enqueue_test_job(write_then_fail)
     run_due_jobs(runtime, job_types)
 
     assert list(dump_tables(runtime)) == ["jobs"]
 
 
-def test_job_is_dropped_after_its_last_attempt(runtime, enqueue):
-    job_types, _ = enqueue(raise_error, max_attempts=2)
+def test_job_is_dropped_after_its_last_attempt(runtime, enqueue_test_job):
+    job_types, _ = enqueue_test_job(raise_error, max_attempts=2)
 
     run_due_jobs(runtime, job_types)
     retry_jobs(runtime, job_types)
@@ -79,24 +79,24 @@ def test_job_is_dropped_after_its_last_attempt(runtime, enqueue):
     assert list_jobs(runtime) == []
 
 
-def test_job_of_a_terminated_worker_stays_due(runtime, enqueue):
-    def terminate(_runtime, _session, value):
+def test_job_of_a_terminated_worker_stays_due(runtime, enqueue_test_job):
+    def terminate_worker(_runtime, _session, value):
         raise SystemExit(value)
 
-    job_types, job_id = enqueue(terminate)
+    job_types, job_id = enqueue_test_job(terminate_worker)
     with pytest.raises(SystemExit):
         run_job(runtime, job_types, job_id)
 
     assert [job.attempt_count for job in list_jobs(runtime)] == [0]
 
 
-def test_postponed_job_keeps_its_attempts(runtime, enqueue):
+def test_postponed_job_keeps_its_attempts(runtime, enqueue_test_job):
     run_at = get_current_time() + timedelta(hours=1)
 
-    def postpone(_runtime, _session, value):
+    def postpone_job(_runtime, _session, value):
         raise JobPostponedError(run_at)
 
-    job_types, job_id = enqueue(postpone, max_attempts=1)
+    job_types, job_id = enqueue_test_job(postpone_job, max_attempts=1)
     run_job(runtime, job_types, job_id)
 
     assert [(job.run_at, job.attempt_count) for job in list_jobs(runtime)] == [(run_at, 0)]

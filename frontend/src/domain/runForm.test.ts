@@ -11,7 +11,7 @@ import {
   validateRunForm,
 } from './runForm';
 
-function validate(values: Partial<RunFormValues>, units: Units = 'km') {
+function validateForm(values: Partial<RunFormValues>, units: Units = 'km') {
   const defaultValues = createRunFormValues(createRunEntry(), units);
   return validateRunForm({ ...defaultValues, ...values }, { units, today: TODAY });
 }
@@ -26,71 +26,71 @@ function typeDuration(hours: string, minutes: string, seconds: string) {
 
 describe('distance', () => {
   test.each(['4,3', '4.3', ' 4.3 ', '4,30', '４.３', '٤٫٣'])('"%s" is 4300 m', (text) => {
-    expect(validate(typeDistance(text)).entry?.distanceM).toBe(4300);
+    expect(validateForm(typeDistance(text)).entry?.distanceM).toBe(4300);
   });
 
   test('"1,000" is refused as ambiguous', () => {
-    expect(validate(typeDistance('1,000')).errors.distance).toMatch(/could mean thousands/);
+    expect(validateForm(typeDistance('1,000')).errors.distance).toMatch(/could mean thousands/);
   });
 
   test.each(['ten', '-5', '1e1', '4.3.1', '0x10', '.'])('"%s" is refused as no number', (text) => {
-    expect(validate(typeDistance(text)).errors.distance).toMatch(/^Use digits only/);
+    expect(validateForm(typeDistance(text)).errors.distance).toMatch(/^Use digits only/);
   });
 
   test('an empty field asks for the distance', () => {
-    expect(validate(typeDistance(' ')).errors.distance).toBe('Enter the distance.');
+    expect(validateForm(typeDistance(' ')).errors.distance).toBe('Enter the distance.');
   });
 
   test('a pasted page of digits is refused as too long', () => {
-    expect(validate(typeDistance('1'.repeat(100000))).errors.distance).toMatch(/too long/);
+    expect(validateForm(typeDistance('1'.repeat(100000))).errors.distance).toMatch(/too long/);
   });
 
   test.each(['1', '50'])('the limit of %s km is accepted', (text) => {
-    expect(validate(typeDistance(text)).errors.distance).toBeUndefined();
+    expect(validateForm(typeDistance(text)).errors.distance).toBeUndefined();
   });
 
   test.each(['0.99', '50.01'])('%s km is outside the limits', (text) => {
-    expect(validate(typeDistance(text)).errors.distance).toBe(
+    expect(validateForm(typeDistance(text)).errors.distance).toBe(
       'Enter a distance between 1 and 50 km.',
     );
   });
 
   test('the limits are named in miles for a runner in miles', () => {
-    expect(validate(typeDistance('32'), 'mi').errors.distance).toBe(
+    expect(validateForm(typeDistance('32'), 'mi').errors.distance).toBe(
       'Enter a distance between 0.63 and 31.06 mi.',
     );
   });
 
   test('6 mi reopened and saved in km ten times is still 9656.064 m', () => {
-    let entry = validate({ ...typeDistance('6'), ...typeDuration('1', '', '') }, 'mi').entry!;
+    let entry = validateForm({ ...typeDistance('6'), ...typeDuration('1', '', '') }, 'mi').entry!;
     for (let saveCount = 0; saveCount < 10; saveCount++) {
-      entry = validate(createRunFormValues(entry, 'km')).entry!;
+      entry = validateForm(createRunFormValues(entry, 'km')).entry!;
     }
     expect(entry.distanceM).toBe(9656.064);
   });
 
   test('the half preset in miles with 1:52:00 predicts a half in 1:52:00', () => {
     const distance = createDistanceInput(21097.5, 'mi');
-    const { entry } = validate({ distance, ...typeDuration('1', '52', '00') }, 'mi');
+    const { entry } = validateForm({ distance, ...typeDuration('1', '52', '00') }, 'mi');
     expect(formatDuration(computeForecast(entry!, 21097.5, 30).todayS)).toBe('1:52:00');
   });
 });
 
 describe('time', () => {
   test('90 minutes with empty hours and seconds is 1:30:00', () => {
-    expect(validate(typeDuration('', '90', '')).entry?.durationS).toBe(5400);
+    expect(validateForm(typeDuration('', '90', '')).entry?.durationS).toBe(5400);
   });
 
   test('three empty fields ask for a time', () => {
-    expect(validate(typeDuration('', '', '')).errors.duration).toBe('Enter a time.');
+    expect(validateForm(typeDuration('', '', '')).errors.duration).toBe('Enter a time.');
   });
 
   test('a fraction of a minute is refused', () => {
-    expect(validate(typeDuration('', '50.5', '')).errors.duration).toMatch(/whole numbers/);
+    expect(validateForm(typeDuration('', '50.5', '')).errors.duration).toMatch(/whole numbers/);
   });
 
   test('5 km in 10:00 is refused with its pace', () => {
-    const result = validate({ ...typeDistance('5'), ...typeDuration('0', '10', '00') });
+    const result = validateForm({ ...typeDistance('5'), ...typeDuration('0', '10', '00') });
     expect(result).toMatchObject({
       entry: null,
       errors: { duration: "That's a pace of 2:00 /km. Enter a run between 2:30 and 15:00 /km." },
@@ -101,16 +101,19 @@ describe('time', () => {
     ['4.1', '10', '15'],
     ['4.1', '61', '30'],
   ])('%s km in %s:%s, exactly at a pace limit, is accepted', (distance, minutes, seconds) => {
-    const result = validate({ ...typeDistance(distance), ...typeDuration('', minutes, seconds) });
+    const result = validateForm({
+      ...typeDistance(distance),
+      ...typeDuration('', minutes, seconds),
+    });
     expect(result.entry).not.toBeNull();
   });
 
   test('a pace just past a limit is not shown as the limit', () => {
-    expect(validate(typeDuration('', '24', '59')).errors.duration).toMatch(/pace of 2:29 /);
+    expect(validateForm(typeDuration('', '24', '59')).errors.duration).toMatch(/pace of 2:29 /);
   });
 
   test('the pace limits are named per mile for a runner in miles', () => {
-    expect(validate(typeDuration('', '20', ''), 'mi').errors.duration).toMatch(
+    expect(validateForm(typeDuration('', '20', ''), 'mi').errors.duration).toMatch(
       /between 4:02 and 24:08 \/mi/,
     );
   });
@@ -118,15 +121,15 @@ describe('time', () => {
 
 describe('date', () => {
   test('tomorrow is refused', () => {
-    expect(validate({ localDate: '2027-03-04' }).errors.localDate).toMatch(/in the future/);
+    expect(validateForm({ localDate: '2027-03-04' }).errors.localDate).toMatch(/in the future/);
   });
 
   test('365 days back is accepted', () => {
-    expect(validate({ localDate: '2026-03-03' }).entry).not.toBeNull();
+    expect(validateForm({ localDate: '2026-03-03' }).entry).not.toBeNull();
   });
 
   test('366 days back is refused', () => {
-    expect(validate({ localDate: '2026-03-02' }).errors.localDate).toMatch(/last 365 days/);
+    expect(validateForm({ localDate: '2026-03-02' }).errors.localDate).toMatch(/last 365 days/);
   });
 
   test('a stored run older than the limit can still be saved with its date', () => {
@@ -150,7 +153,7 @@ describe('a time typed one field to the left', () => {
     ['32', '', '32:00'],
     ['48', '20', '48:20'],
   ])('%s h %s min suggests %s', (hours, minutes, expected) => {
-    expect(validate(typeDuration(hours, minutes, '')).errors.duration).toContain(
+    expect(validateForm(typeDuration(hours, minutes, '')).errors.duration).toContain(
       `Did you mean ${expected}?`,
     );
   });
@@ -159,6 +162,6 @@ describe('a time typed one field to the left', () => {
     ['5', ''],
     ['', '3000'],
   ])('"%s" h "%s" min suggests nothing', (hours, minutes) => {
-    expect(validate(typeDuration(hours, minutes, '')).errors.duration).toMatch(/\/km\.$/);
+    expect(validateForm(typeDuration(hours, minutes, '')).errors.duration).toMatch(/\/km\.$/);
   });
 });

@@ -1,6 +1,6 @@
 import type { IdentityProvider } from '../../src/adapters/identity/types';
 import { parseChangeRow } from '../../src/database/recordQueries';
-import { authenticate, completeSignIn } from '../../src/store/account/signIn';
+import { authenticateWithProvider, completeSignIn } from '../../src/store/account/signIn';
 import type { AppStore } from '../../src/store/createAppStore';
 import { selectRuns, selectSnapshot } from '../../src/store/data/selectors';
 import { revealFinished } from '../../src/store/onboarding/slice';
@@ -16,8 +16,9 @@ export interface Device {
 
 /** The first step of a sign-in, as the identity adapter's selected account. */
 export async function requestSession(store: AppStore, provider: IdentityProvider = 'google') {
-  const outcome = await store.dispatch(authenticate(provider));
-  if (outcome.status !== 'authenticated') throw new Error(`authenticate: ${outcome.status}`);
+  const outcome = await store.dispatch(authenticateWithProvider(provider));
+  if (outcome.status !== 'authenticated')
+    throw new Error(`authenticateWithProvider: ${outcome.status}`);
   return outcome;
 }
 

@@ -92,7 +92,7 @@ class ProviderClient:
 
     def get_activity(self, access_token: str, activity_id: int) -> Activity | None:
         """Return None if the activity does not exist, or access_token's scope hides it."""
-        response = self._read(access_token, f"/activities/{activity_id}")
+        response = self._request_resource(access_token, f"/activities/{activity_id}")
         if response.status_code != 404:
             return _parse_activity(_parse_body(response, RootModel[dict[str, Any]]).root)
         # A wrong api_url also gives 404, and must not look like a deletion.
@@ -116,10 +116,10 @@ class ProviderClient:
         return list(activities.values())
 
     def _get_page(self, access_token: str, **parameters: int) -> list[Any]:
-        response = self._read(access_token, "/athlete/activities", **parameters)
+        response = self._request_resource(access_token, "/athlete/activities", **parameters)
         return _parse_body(response, RootModel[list[Any]]).root
 
-    def _read(self, access_token: str, path: str, **parameters: int) -> httpx2.Response:
+    def _request_resource(self, access_token: str, path: str, **parameters: int) -> httpx2.Response:
         if pause_end := find_pause_end(self._runtime):
             raise ProviderRateLimitedError(pause_end)
         response = self._send_request(

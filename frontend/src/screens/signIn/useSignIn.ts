@@ -5,7 +5,7 @@ import { useAppDispatch } from '../../hooks/storeHooks';
 import { useUnmountSignal } from '../../hooks/useUnmountSignal';
 import { type RequestFailure, revokeSession } from '../../store/account/session';
 import {
-  authenticate,
+  authenticateWithProvider,
   completeSignIn,
   type OwnerChange,
   type SignInResponse,
@@ -55,7 +55,7 @@ export function useSignIn(onSignedIn: () => void): SignIn {
 
   async function signIn(provider: IdentityProvider): Promise<void> {
     setState({ status: 'authenticating' });
-    const outcome = await dispatch(authenticate(provider));
+    const outcome = await dispatch(authenticateWithProvider(provider));
     if (outcome.status === 'cancelled') {
       setState({ status: 'idle' });
     } else if (outcome.status !== 'authenticated') {

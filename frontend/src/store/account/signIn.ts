@@ -25,7 +25,9 @@ function findOwnerChange(ownerUserId: string | null, response: SignInResponse): 
 }
 
 /** The first step of a sign-in. It changes nothing on the phone. */
-export function authenticate(provider: IdentityProvider): AppThunk<Promise<AuthenticationOutcome>> {
+export function authenticateWithProvider(
+  provider: IdentityProvider,
+): AppThunk<Promise<AuthenticationOutcome>> {
   return async (dispatch, getState, { adapters }) => {
     try {
       const credential = await adapters.identity.requestCredential(provider);
