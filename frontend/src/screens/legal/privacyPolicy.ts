@@ -50,7 +50,7 @@ export const PRIVACY_POLICY: LegalDocument = {
       heading: 'Exporting and deleting',
       paragraphs: [
         'With an account, you can export your data from Settings, free of charge. The export file is deleted from our server after a day.',
-        'When a deleted run reaches our server, or you delete it at the connected activity service, we erase its date, start time, distance, duration and type. We keep its identifier, source and time of deletion, so that your other devices remove it too. Past forecasts that were based on it keep its distance and duration until you delete your account.',
+        'When a deleted run reaches our server, or you delete it at the connected activity service, we erase its date, start time, distance, duration and type. We keep its identifier, source and time of deletion, so that your other devices remove it too, and any type or exclusion that you set for an imported run. Past forecasts that were based on it keep its distance and duration until you delete your account.',
         'Delete account, in Settings, removes your data from our server and from your phone, and revokes our access to Apple sign-in and the activity service. We keep only a random account identifier, so that your other devices know to clear their copy. Without an account, Erase my data clears the phone.',
       ],
     },
