@@ -10,19 +10,24 @@ import {
   type Timestamp,
 } from '../domain/records';
 
-/** Validates a row of `records`: stored state is never trusted on read. */
-export function parseChangeRow({ type, body }: { type: string; body: string }): Change {
-  return changeSchema.parse({ type, record: JSON.parse(body) });
+/** Runs a query that selects `type` and `body`. Stored state is never trusted on read. */
+export async function queryChanges(
+  connection: SqlConnection,
+  source: string,
+  params: SqlValue[],
+): Promise<Change[]> {
+  const rows = await connection.getAllAsync<{ type: string; body: string }>(source, params);
+  return rows.map(({ type, body }) => changeSchema.parse({ type, record: JSON.parse(body) }));
 }
 
 /** Every record that is neither a run nor a forecast. Their number does not grow with training. */
-export async function readUndatedChanges(connection: SqlConnection): Promise<Change[]> {
-  const rows = await connection.getAllAsync<{ type: string; body: string }>(
+export function readUndatedChanges(connection: SqlConnection): Promise<Change[]> {
+  return queryChanges(
+    connection,
     `SELECT type, body FROM records
      WHERE type IN ('user', 'baseline', 'entitlement', 'connection', 'runOverride', 'scenario')`,
     [],
   );
-  return rows.map(parseChangeRow);
 }
 
 /** The forecasts from `from` until before `to`, and the last one before them, oldest first. */

@@ -1,6 +1,6 @@
 import type { SqlConnection } from '../adapters/sqlite/types';
 import type { Change } from '../domain/records';
-import { parseChangeRow } from './recordQueries';
+import { queryChanges } from './recordQueries';
 import { encodeChanges, getRecordKey } from './recordWrites';
 
 export interface Rejection {
@@ -9,25 +9,22 @@ export interface Rejection {
 }
 
 /** The oldest `limit` queued records that the server has not rejected. */
-export async function readQueuedChanges(
-  connection: SqlConnection,
-  limit: number,
-): Promise<Change[]> {
-  const rows = await connection.getAllAsync<{ type: string; body: string }>(
+export function readQueuedChanges(connection: SqlConnection, limit: number): Promise<Change[]> {
+  return queryChanges(
+    connection,
     `SELECT type, body FROM write_queue CROSS JOIN records USING (type, key)
      WHERE rejection_reason IS NULL ORDER BY write_queue.rowid LIMIT ?`,
     [limit],
   );
-  return rows.map(parseChangeRow);
 }
 
-export async function readQueuedConnections(connection: SqlConnection): Promise<Change[]> {
-  const rows = await connection.getAllAsync<{ type: string; body: string }>(
+export function readQueuedConnections(connection: SqlConnection): Promise<Change[]> {
+  return queryChanges(
+    connection,
     `SELECT type, body FROM write_queue CROSS JOIN records USING (type, key)
      WHERE type = 'connection'`,
     [],
   );
-  return rows.map(parseChangeRow);
 }
 
 /** The indexes of those `changes` whose record has a queued write with a later `updatedAt`. */

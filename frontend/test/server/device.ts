@@ -1,5 +1,5 @@
 import type { IdentityProvider } from '../../src/adapters/identity/types';
-import { parseChangeRow } from '../../src/database/recordQueries';
+import { queryChanges } from '../../src/database/recordQueries';
 import { authenticateWithProvider, completeSignIn } from '../../src/store/account/signIn';
 import type { AppStore } from '../../src/store/createAppStore';
 import { selectRuns, selectSnapshot } from '../../src/store/data/selectors';
@@ -80,9 +80,5 @@ export function getRunDurations(device: Device) {
 
 /** Every stored record, tombstones included, in an order that all devices share. */
 export async function readStoredChanges({ adapters }: Device) {
-  const rows = await adapters.database.getAllAsync<{ type: string; body: string }>(
-    'SELECT type, body FROM records ORDER BY type, key',
-    [],
-  );
-  return rows.map(parseChangeRow);
+  return queryChanges(adapters.database, 'SELECT type, body FROM records ORDER BY type, key', []);
 }
