@@ -29,7 +29,7 @@ const REPORT_HISTORY_DAYS = 21;
 /** Allows for another device's time zone and clock. A later forecast came from a wrong clock. */
 const FUTURE_MARGIN_DAYS = 2;
 
-/** What the screens need on one day. Its size does not grow with the runner's history. */
+/** What the screens need on one day. It holds the whole run history only while no run is recent. */
 export interface Snapshot {
   user: User | null;
   baseline: Baseline | null;
@@ -86,6 +86,7 @@ export async function readSnapshot(connection: SqlConnection, today: LocalDate):
   const [baseline = null] = filterRecords(changes, 'baseline');
   const [entitlement = null] = filterRecords(changes, 'entitlement');
   const connections = filterRecords(changes, 'connection');
+  const overrides = filterRecords(changes, 'runOverride');
   const planStartDate = user?.planStartDate ?? null;
 
   const forecastStartDate = findEarliestDate(
@@ -111,7 +112,7 @@ export async function readSnapshot(connection: SqlConnection, today: LocalDate):
   // The extra day covers copies of one run that their sources date differently.
   const boundedRuns = deduplicateRuns(
     await readRunsSinceOrNear(connection, addLocalDays(runStartDate, -1), baselineRunIds),
-    filterRecords(changes, 'runOverride'),
+    overrides,
   );
   // With no recent run, the baseline is the best run of the whole history.
   const hasPreferredRun = filterPreferredRuns(boundedRuns, today).length > 0;
@@ -122,7 +123,7 @@ export async function readSnapshot(connection: SqlConnection, today: LocalDate):
     entitlement,
     connections,
     scenarios: filterRecords(changes, 'scenario').filter(({ deletedAt }) => deletedAt === null),
-    runs: hasPreferredRun ? boundedRuns : await readAllDistinctRuns(connection),
+    runs: hasPreferredRun ? boundedRuns : deduplicateRuns(await readAllRuns(connection), overrides),
     forecasts,
     device: await readDeviceState(connection),
     ...(await countQueuedWrites(connection)),
