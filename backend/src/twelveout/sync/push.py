@@ -81,10 +81,10 @@ def _is_server_owned(record: Record) -> bool:
 
 def _resolve_conflict(pushed: Record, current: Record) -> Record:
     """Forecasts are history, so they are never replaced."""
-    is_newer = pushed.updated_at > current.updated_at
-    winner = pushed if is_newer and not isinstance(pushed, Forecast) else current
-    if isinstance(pushed, Connection) and isinstance(current, Connection):
-        return _merge_import_times(*((pushed, current) if is_newer else (current, pushed)))
+    can_replace = pushed.updated_at > current.updated_at and not isinstance(pushed, Forecast)
+    winner, loser = (pushed, current) if can_replace else (current, pushed)
+    if isinstance(winner, Connection) and isinstance(loser, Connection):
+        return _merge_import_times(winner, loser)
     return winner
 
 
